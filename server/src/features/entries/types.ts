@@ -1,0 +1,14 @@
+export const ENTRY_TYPES = ["training", "competition", "recovery"] as const;
+
+export type EntryType = (typeof ENTRY_TYPES)[number];
+
+/** The athlete's self-ratings. 5 is best on the 1-5 scales, except `soreness`, where 1 means none. */
+export type Metrics = {
+  sleepQuality: number;
+  sleepHours: number | null;
+  soreness: number;
+  nutrition: number;
+  mentalEnergy: number;
+  /** 1-10. */
+  performance: number | null;
+};
