@@ -12,3 +12,7 @@ export type Metrics = {
   /** 1-10. */
   performance: number | null;
 };
+
+export const ENTRY_STATUSES = ["recorded", "uploaded", "transcribed", "analysed", "failed"] as const;
+
+export const FAIL_REASONS = ["transcription_failed", "analysis_failed"] as const;

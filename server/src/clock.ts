@@ -1,0 +1,28 @@
+import { DateTime } from "luxon";
+
+export interface Clock {
+  getNow(): Date;
+}
+
+export const systemClock: Clock = { getNow: () => new Date() };
+
+/** Returns the YYYY-MM-DD calendar date of `instant` in the IANA zone `timezone`. */
+export function getLocalDate(instant: Date, timezone: string): string {
+  return formatDate(DateTime.fromJSDate(instant, { zone: timezone }));
+}
+
+/** Adds `dayCount` calendar days, which may be negative, to a YYYY-MM-DD date. */
+export function addDays(localDate: string, dayCount: number): string {
+  return formatDate(DateTime.fromISO(localDate, { zone: "utc" }).plus({ days: dayCount }));
+}
+
+export function addMilliseconds(instant: Date, durationMs: number): Date {
+  return new Date(instant.getTime() + durationMs);
+}
+
+function formatDate(dateTime: DateTime): string {
+  const date = dateTime.toISODate();
+  if (date === null) throw new RangeError(`invalid date: ${dateTime.invalidExplanation}`);
+
+  return date;
+}

@@ -1,0 +1,1 @@
+export const LEVELS = ["recreational", "amateur", "semi-pro", "pro"] as const;

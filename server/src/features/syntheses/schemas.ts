@@ -1,0 +1,35 @@
+import { z } from "zod";
+
+export const SYNTHESIS_PERIODS = ["week", "month"] as const;
+
+const dropSchema = z
+  .object({
+    date: z.iso.date(),
+    metric: z.enum(["performance", "mentalEnergy"]),
+    value: z.int(),
+    cause: z.string(),
+    entryIds: z.array(z.uuid()).describe("The entry that dropped, then the entries that the cause cites."),
+  })
+  .meta({ id: "Drop" });
+
+const patternSchema = z.object({ factor: z.string(), text: z.string() }).meta({ id: "Pattern" });
+
+export const synthesisSchema = z
+  .object({
+    id: z.uuid(),
+    userId: z.uuid(),
+    period: z.enum(SYNTHESIS_PERIODS),
+    startDate: z.iso.date(),
+    endDate: z.iso.date(),
+    finished: z.boolean().describe("True for a stored Monday-to-Sunday week."),
+    entryCount: z.int(),
+    summary: z.string(),
+    drops: z.array(dropSchema),
+    patterns: z.array(patternSchema).describe("Empty when period is week."),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({ id: "Synthesis" });
+
+export type Drop = z.infer<typeof dropSchema>;
+export type Pattern = z.infer<typeof patternSchema>;
+export type Synthesis = z.infer<typeof synthesisSchema>;
