@@ -1,0 +1,43 @@
+import type { Skill } from "../../sports/types.ts";
+import type { AnalysisInput } from "../analyser.ts";
+import { TOPICS, type Polarity } from "../topics.ts";
+
+/** The classifier's topics, then the subjects that come from ratings, a stated result, or nothing in particular. */
+export const SUBJECTS = [...TOPICS, "mental_energy", "performance", "result", "intention", "routine"] as const;
+
+export type Subject = (typeof SUBJECTS)[number];
+
+/** One fact about an entry that feedback can respond to. */
+export type Signal = {
+  subject: Subject;
+  polarity: Polarity | "neutral";
+  /** Relevance to the entry: 1 or more for a spoken topic, below `NOTABLE_WEIGHT` for an ordinary rating. */
+  weight: number;
+  evidence: string;
+  /** The athlete's verbatim words; absent for a rating. */
+  quote?: string;
+  skill?: Skill;
+  phase?: string;
+  bodyPart?: string;
+};
+
+export const NOTABLE_WEIGHT = 0.5;
+
+export const READINESS_LEVELS = ["active", "resting", "unwell"] as const;
+
+export type FeedbackContext = AnalysisInput & { readiness: (typeof READINESS_LEVELS)[number] };
+
+export function isHealthProblem({ subject, polarity }: Pick<Signal, "subject" | "polarity">): boolean {
+  return polarity === "problem" && (subject === "pain" || subject === "illness");
+}
+
+export function isLoss({ subject, polarity }: Signal): boolean {
+  return subject === "result" && polarity === "problem";
+}
+
+/** A recovery entry can come from an injured athlete who does not mention the injury, so it is never `active`. */
+export function getReadiness(signals: Signal[], { type }: AnalysisInput): FeedbackContext["readiness"] {
+  if (signals.some(isHealthProblem)) return "unwell";
+
+  return type === "recovery" ? "resting" : "active";
+}

@@ -1,0 +1,19 @@
+/** Lowercases `text` and separates its words by single spaces, so "Tie-break" equals a recogniser's "tie break". */
+function normaliseWords(text: string): string {
+  const words = text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+
+  return ` ${words.join(" ")} `;
+}
+
+/** Returns the `phrases` that occur in `text` as whole words, longest first. Case and punctuation are ignored. */
+export function findPhrases(text: string, phrases: string[]): string[] {
+  const normalisedText = normaliseWords(text);
+
+  return phrases
+    .filter((phrase) => normalisedText.includes(normaliseWords(phrase)))
+    .sort((first, second) => second.length - first.length);
+}
+
+export function containsAnyPhrase(text: string, phrases: string[]): boolean {
+  return findPhrases(text, phrases).length > 0;
+}
