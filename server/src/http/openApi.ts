@@ -10,11 +10,7 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     info: { title: "Warmdown API", version: "1.0.0" },
     components: {
       securitySchemes: { sessionToken: { type: "http", scheme: "bearer" } },
-      schemas: {
-        Synthesis: synthesisSchema,
-        Drop: synthesisSchema.shape.drops.element,
-        Pattern: synthesisSchema.shape.patterns.element,
-      },
+      schemas: { Synthesis: synthesisSchema },
     },
     paths: mapValues(groupBy(routes, "path"), (pathRoutes) =>
       Object.fromEntries(pathRoutes.map((route) => [route.method, describeOperation(route)])),

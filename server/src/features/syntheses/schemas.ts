@@ -3,7 +3,7 @@ import { z } from "zod";
 export const SYNTHESIS_PERIODS = ["week", "month"] as const;
 
 const dropSchema = z
-  .object({
+  .strictObject({
     date: z.iso.date(),
     metric: z.enum(["performance", "mentalEnergy"]),
     value: z.int(),
@@ -12,7 +12,7 @@ const dropSchema = z
   })
   .meta({ id: "Drop" });
 
-const patternSchema = z.object({ factor: z.string(), text: z.string() }).meta({ id: "Pattern" });
+const patternSchema = z.strictObject({ factor: z.string(), text: z.string() }).meta({ id: "Pattern" });
 
 export const synthesisSchema = z
   .object({
