@@ -2,7 +2,7 @@ import type { AudioFormat } from "../src/audio/formats.ts";
 
 const EBML_SIGNATURE = Buffer.from("1a45dfa3", "hex");
 
-/** The output of Chromium's MediaRecorder in the browser preview. It is a stream, so it declares no size or duration. */
+/** The output of Chromium's MediaRecorder in the browser preview. Its header may declare no size or duration. */
 export const OPUS_WEBM_FORMAT: AudioFormat = {
   contentType: "audio/webm",
   extension: "webm",

@@ -11,6 +11,9 @@ const MAX_OUTPUT_BYTES = (MAX_DECODED_SEC + 1) * SAMPLE_RATE_HZ * Int16Array.BYT
 /** Exit codes that say nothing about the input: a missing shared library, and a handled SIGINT or SIGTERM. */
 const ENVIRONMENT_EXIT_CODES = [127, 255];
 
+/** The Matroska demuxer logs this and still exits with code 0. */
+const TRUNCATION_MESSAGE = "File ended prematurely";
+
 /** ffmpeg ran and rejected the input. */
 export class AudioDecodingError extends Error {
   override name = "AudioDecodingError";
@@ -36,7 +39,9 @@ function runFfmpeg(ffmpegArguments: string[], signal: AbortSignal): Promise<Buff
     const ffmpeg = execFile("ffmpeg", ffmpegArguments, options, (error, stdout, stderr) => {
       signal.removeEventListener("abort", killFfmpeg);
 
-      if (!error) {
+      if (stderr.includes(TRUNCATION_MESSAGE)) {
+        reject(new AudioDecodingError("ffmpeg found the input truncated"));
+      } else if (!error) {
         resolve(stdout);
       } else if (typeof error.code === "number" && !ENVIRONMENT_EXIT_CODES.includes(error.code)) {
         reject(new AudioDecodingError(`ffmpeg exited with code ${error.code}: ${stderr.toString().trim()}`));

@@ -51,16 +51,18 @@ async function loadApi(): Promise<VoskApi> {
   const packageDirectory = path.dirname(createRequire(import.meta.url).resolve("vosk"));
   const library = koffi.load(path.join(packageDirectory, libraryPath));
 
+  function bindFunction<Result>(prototype: string): (...parameters: unknown[]) => Promise<Result> {
+    return promisify<Result>(library.func(prototype).async);
+  }
+
   return {
-    setLogLevel: promisify(library.func("void vosk_set_log_level(int)").async),
-    createModel: promisify(library.func("void *vosk_model_new(const char *)").async),
-    createRecognizer: promisify(library.func("void *vosk_recognizer_new(void *, float)").async),
-    acceptWaveform: promisify(
-      library.func("int vosk_recognizer_accept_waveform_s(void *, const int16_t *, int)").async,
-    ),
-    getResult: promisify(library.func("const char *vosk_recognizer_result(void *)").async),
-    getFinalResult: promisify(library.func("const char *vosk_recognizer_final_result(void *)").async),
-    freeRecognizer: promisify(library.func("void vosk_recognizer_free(void *)").async),
+    setLogLevel: bindFunction("void vosk_set_log_level(int)"),
+    createModel: bindFunction("void *vosk_model_new(const char *)"),
+    createRecognizer: bindFunction("void *vosk_recognizer_new(void *, float)"),
+    acceptWaveform: bindFunction("int vosk_recognizer_accept_waveform_s(void *, const int16_t *, int)"),
+    getResult: bindFunction("const char *vosk_recognizer_result(void *)"),
+    getFinalResult: bindFunction("const char *vosk_recognizer_final_result(void *)"),
+    freeRecognizer: bindFunction("void vosk_recognizer_free(void *)"),
   };
 }
 

@@ -16,7 +16,7 @@ function buildForm(samples: Int16Array, prompt: string): FormData {
   wav.fromScratch(1, SAMPLE_RATE_HZ, "16", samples);
 
   const form = new FormData();
-  form.set("file", new Blob([wav.toBuffer()], { type: "audio/wav" }), "entry.wav");
+  form.set("file", new Blob([new Uint8Array(wav.toBuffer())], { type: "audio/wav" }), "entry.wav");
   form.set("response_format", "json");
   form.set("language", "en");
   form.set("temperature", "0");
