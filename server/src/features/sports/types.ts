@@ -17,7 +17,7 @@ export type Skill = {
 };
 
 export type SportTerms = {
-  /** The sport's name inside a sentence, before a noun: "tennis", "BJJ". */
+  /** The sport's name inside a sentence, alone or before a noun: "tennis", "BJJ". */
   modifier: string;
   /** Singular noun for one competition: "match", "bout", "race". */
   competition: string;
