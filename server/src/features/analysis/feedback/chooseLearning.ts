@@ -10,6 +10,9 @@ import { CIRCUMSTANCES, OBSERVATIONS, TAKEAWAYS, type Wording } from "./wording.
 const PREFERRED_LEARNING_LENGTH = 100;
 const MIN_RECURRENCE_COUNT = 3;
 
+/** Matches a combination such as "a strong day of tennis on a day you ate well". */
+const REPEATED_DAY = /day\b.*day\b/;
+
 /** Subjects that describe how the athlete performed, and so can be set against a circumstance such as sleep. */
 const OUTCOME_SUBJECTS: Subject[] = [
   "technique",
@@ -115,6 +118,7 @@ export function chooseLearning(signals: Signal[], context: FeedbackContext): str
 
   const [learning] = sortBy(candidates, [
     (text) => context.history.some((entry) => entry.learning === text),
+    (text) => REPEATED_DAY.test(text),
     (text) => text.length >= PREFERRED_LEARNING_LENGTH,
   ]);
   if (learning === undefined) {

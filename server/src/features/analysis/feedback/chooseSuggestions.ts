@@ -1,4 +1,4 @@
-import { uniq, uniqBy, upperFirst } from "lodash-es";
+import { partition, sortBy, uniq, uniqBy, upperFirst } from "lodash-es";
 
 import type { Suggestion } from "../analyser.ts";
 import {
@@ -8,14 +8,14 @@ import {
   RECENT_ENTRY_COUNT,
 } from "../feedbackRules.ts";
 import { createDefaultSignals } from "./ratingSignals.ts";
-import { isHealthProblem, isLoss, NOTABLE_WEIGHT, type FeedbackContext, type Signal } from "./signal.ts";
-import { listVariants } from "./templates.ts";
+import { isHealthProblem, isLoss, isPain, NOTABLE_WEIGHT, type FeedbackContext, type Signal } from "./signal.ts";
+import { countEntriesSinceUse, getTemplateGroups, listVariants } from "./templates.ts";
 import { SUGGESTIONS } from "./wording.ts";
 
-/** The limit for an athlete who lost, is in pain or is ill. */
+/** The limit for an athlete who lost, is in pain or is ill, and for an entry with no strength. */
 const REDUCED_SUGGESTION_COUNT = 3;
 
-type Candidate = Signal & { text: string; isRepeat: boolean };
+type Candidate = Signal & { text: string; isRepeat: boolean; entriesSinceSubject: number };
 
 function createCandidate(signal: Signal, context: FeedbackContext): Candidate | null {
   const pastTexts = context.history.map(({ suggestions }) => suggestions.join("\n"));
@@ -26,10 +26,14 @@ function createCandidate(signal: Signal, context: FeedbackContext): Candidate | 
 
   const unusedText = texts.find((text) => !recentTexts.includes(text));
   const text = unusedText ?? texts[0];
-  return text === undefined ? null : { ...signal, text, isRepeat: unusedText === undefined };
+  if (text === undefined) return null;
+
+  const templates = getTemplateGroups(SUGGESTIONS, signal).flatMap((group) => group.texts);
+  const entriesSinceSubject = Math.min(...templates.map((template) => countEntriesSinceUse(template, pastTexts)));
+  return { ...signal, text, isRepeat: unusedText === undefined, entriesSinceSubject };
 }
 
-/** Takes the first `limit` candidates, and gives the last position to a strength when they include none. */
+/** Takes the first `limit` candidates. The last position goes to a strength when they would include none. */
 function takeWithStrength(candidates: Candidate[], limit: number): Candidate[] {
   const strength = candidates.find(({ polarity }) => polarity === "strength");
   if (strength === undefined) return candidates.slice(0, REDUCED_SUGGESTION_COUNT);
@@ -37,23 +41,25 @@ function takeWithStrength(candidates: Candidate[], limit: number): Candidate[] {
   return uniq([...candidates.slice(0, limit - 1), strength, ...candidates]).slice(0, limit);
 }
 
-/** `signals` must be ranked. Each suggestion answers one signal, and only health advice shares its evidence. */
+/** `signals` must be ranked. Each suggestion answers one signal and has its own evidence. */
 export function chooseSuggestions(signals: Signal[], context: FeedbackContext): Suggestion[] {
   const candidates = [...signals, ...createDefaultSignals(context)].flatMap(
     (signal) => createCandidate(signal, context) ?? [],
   );
-  const eligibleCandidates = uniqBy(
-    candidates.filter((candidate) => !candidate.isRepeat || isHealthProblem(candidate)),
-    (candidate) => (candidate.subject === "pain" ? candidate.subject : candidate.evidence),
+  const eligibleCandidates = candidates.filter((candidate) => !candidate.isRepeat || isPain(candidate));
+  const [notableCandidates, minorCandidates] = partition(
+    uniqBy(eligibleCandidates, "evidence"),
+    ({ weight }) => weight >= NOTABLE_WEIGHT,
   );
 
   const isDifficultDay = signals.some((signal) => isLoss(signal) || isHealthProblem(signal));
-  const notableCandidates = takeWithStrength(
-    eligibleCandidates.filter(({ weight }) => weight >= NOTABLE_WEIGHT),
+  const mainCandidates = takeWithStrength(
+    notableCandidates,
     isDifficultDay ? REDUCED_SUGGESTION_COUNT : MAX_SUGGESTION_COUNT,
   );
+  const reserveCandidates = sortBy(minorCandidates, ({ entriesSinceSubject }) => -entriesSinceSubject);
 
-  return uniq([...notableCandidates, ...eligibleCandidates, ...candidates])
-    .slice(0, Math.max(notableCandidates.length, MIN_SUGGESTION_COUNT))
+  return uniq([...mainCandidates, ...reserveCandidates, ...candidates])
+    .slice(0, Math.max(mainCandidates.length, MIN_SUGGESTION_COUNT))
     .map(({ text, evidence }) => ({ text, evidence }));
 }

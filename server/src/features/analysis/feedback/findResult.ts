@@ -7,6 +7,8 @@ const SPEAKER = String.raw`(?:^|\b(?:i|we) )(?:just |still |finally |narrowly |e
 const SCORE = String.raw`(?:\d+|nil|love|one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|twenty|thirty)`;
 const RESULT_DETAIL = String.raw`today|tonight|again|by|to|in (?:straight|the (?:final|semi\w*|quarter\w*)$|${SCORE})|on (?:points|penalties|a split)|${SCORE}[ –-](?:\w+ to )?${SCORE}`;
 
+const PAST_OR_HYPOTHETICAL = /\b(?:if|thought|last (?:time|week|month|season|year))\b/i;
+
 const LOSS_PHRASE = new RegExp(
   String.raw`${SPEAKER}(?:got|were|was) (?:beaten$|thrashed|eliminated|knocked out (?:in|of))|\b(?:tough|bad|close|narrow|heavy|another) (?:loss|defeat)\b(?! of)`,
   "i",
@@ -21,6 +23,7 @@ function createResultPattern(verb: string, { competition }: SportTerms): RegExp 
 
 /** Returns "problem" when `clause` states that the athlete lost, "strength" when they won, and otherwise null. */
 export function findResult(clause: string, terms: SportTerms): Polarity | null {
+  if (PAST_OR_HYPOTHETICAL.test(clause)) return null;
   if (LOSS_PHRASE.test(clause) || createResultPattern("lost", terms).test(clause)) return "problem";
 
   return createResultPattern("won", terms).test(clause) ? "strength" : null;

@@ -1,6 +1,6 @@
-import { orderBy, uniqBy } from "lodash-es";
+import { sortBy, uniqBy } from "lodash-es";
 
-import { isHealthProblem, isLoss, NOTABLE_WEIGHT, type Signal } from "./signal.ts";
+import { isHealthProblem, isLoss, isPain, NOTABLE_WEIGHT, type Signal } from "./signal.ts";
 
 const AGREEMENT_BONUS = 0.3;
 
@@ -13,10 +13,15 @@ function reconcileWithRatings(signal: Signal, ratingSignals: Signal[]): Signal[]
   return isConfirmed ? [{ ...signal, weight: signal.weight + AGREEMENT_BONUS }] : [];
 }
 
-/** Orders signals by health problem, loss, then weight. Keeps one per subject, and for technique one per skill. */
+/** Orders signals by pain, illness, loss, then weight. Keeps one per subject, and for technique one per skill. */
 export function rankSignals(spokenSignals: Signal[], ratingSignals: Signal[]): Signal[] {
   const signals = [...spokenSignals.flatMap((signal) => reconcileWithRatings(signal, ratingSignals)), ...ratingSignals];
-  const orderedSignals = orderBy(signals, [isHealthProblem, isLoss, "weight"], ["desc", "desc", "desc"]);
+  const orderedSignals = sortBy(signals, [
+    (signal) => !isPain(signal),
+    (signal) => !isHealthProblem(signal),
+    (signal) => !isLoss(signal),
+    ({ weight }) => -weight,
+  ]);
 
   return uniqBy(orderedSignals, ({ subject, skill }) => (subject === "technique" ? (skill ?? subject) : subject));
 }

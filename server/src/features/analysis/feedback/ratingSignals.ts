@@ -26,7 +26,7 @@ const WEIGHT_PER_STEP = 0.15;
 
 /** `level` is the distance from the scale's midpoint and `change` from the athlete's baseline, both in steps. */
 function getPolarity(level: number, change: number): Polarity | null {
-  if (level <= -1 || (change <= -1 && level <= 0)) return "problem";
+  if (level <= -1 || (change <= -1 && level < 0)) return "problem";
   if (level >= 1 || (change >= 1 && level > 0)) return "strength";
   return null;
 }

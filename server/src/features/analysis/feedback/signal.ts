@@ -31,6 +31,10 @@ export function isHealthProblem({ subject, polarity }: Pick<Signal, "subject" | 
   return polarity === "problem" && (subject === "pain" || subject === "illness");
 }
 
+export function isPain({ subject, polarity }: Signal): boolean {
+  return subject === "pain" && polarity === "problem";
+}
+
 export function isLoss({ subject, polarity }: Signal): boolean {
   return subject === "result" && polarity === "problem";
 }

@@ -3,10 +3,9 @@ import type { AnalysisInput } from "../analyser.ts";
 import { splitClauses } from "../classifier/clauses.ts";
 import { findTopics } from "../classifier/findTopics.ts";
 import { formatQuoteEvidence } from "../evidence.ts";
-import { findPhrases } from "../phrases.ts";
-import type { TopicMention } from "../topics.ts";
 import { findResult } from "./findResult.ts";
-import { findBodyPart, findSkill } from "./namedTerms.ts";
+import type { ScoredMention } from "./healthMentions.ts";
+import { findBodyPart, findPhase, findSkill } from "./namedTerms.ts";
 import { trimQuote } from "./quotes.ts";
 import type { Signal } from "./signal.ts";
 
@@ -28,7 +27,7 @@ function createSpokenSignal({ subject, polarity, weight, clause }: SignalSource,
     evidence: formatQuoteEvidence(quote),
     quote,
     skill,
-    phase: findPhrases(quote, terms.phases)[0],
+    phase: findPhase(quote, terms),
     bodyPart: findBodyPart(quote),
   };
 }
@@ -55,7 +54,7 @@ function findResultSources(clauses: string[], terms: SportTerms): SignalSource[]
 }
 
 export function collectSpokenSignals(
-  mentions: (TopicMention & { score: number })[],
+  mentions: ScoredMention[],
   { transcript, type, sport: { terms } }: AnalysisInput,
 ): Signal[] {
   const clauses = splitClauses(transcript).map(({ text }) => text);

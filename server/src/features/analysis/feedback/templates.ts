@@ -42,6 +42,10 @@ export function countEntriesSinceUse(template: string, pastTexts: string[]): num
   return index === -1 ? Infinity : index;
 }
 
+export function getTemplateGroups(wording: Wording, { subject, polarity }: Signal): TemplateGroup[] {
+  return wording[`${subject}:${polarity}`] ?? [];
+}
+
 function isApplicable(group: TemplateGroup, signal: Signal, context: FeedbackContext): boolean {
   return (
     (group.entryTypes?.includes(context.type) ?? true) &&
@@ -70,7 +74,7 @@ export function listVariants(
   const [cue] = sortBy(skill?.cues, [getRecency, hashWithDate]);
   const values = { sport: modifier, competition, training, skill: skill?.name, cue, phase, bodyPart };
 
-  const candidates = (wording[`${signal.subject}:${signal.polarity}`] ?? [])
+  const candidates = getTemplateGroups(wording, signal)
     .filter((group) => isApplicable(group, signal, context))
     .flatMap(({ texts, keywords }) =>
       texts.map((template) => ({
