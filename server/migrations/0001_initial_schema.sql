@@ -146,6 +146,7 @@ CREATE TABLE `invites` (
 	`code` char(8) NOT NULL,
 	`cohort_number` int NOT NULL,
 	`created_at` datetime(3) NOT NULL,
+	`applicant_id` char(36),
 	`redeemed_at` datetime(3),
 	CONSTRAINT `invites_code` PRIMARY KEY(`code`)
 );
@@ -171,16 +172,12 @@ CREATE TABLE `syntheses` (
 	`id` char(36) NOT NULL,
 	`user_id` char(36) NOT NULL,
 	`period` enum('week','month') NOT NULL,
-	`start_date` date NOT NULL,
 	`end_date` date NOT NULL,
-	`finished` boolean NOT NULL,
-	`entry_count` int NOT NULL,
-	`summary` text NOT NULL,
-	`drops` mediumtext NOT NULL,
-	`patterns` mediumtext NOT NULL,
-	`created_at` datetime(3) NOT NULL,
+	`is_calendar_week` boolean NOT NULL,
+	`content` mediumtext,
+	`generated_at` datetime(3),
 	CONSTRAINT `syntheses_id` PRIMARY KEY(`id`),
-	CONSTRAINT `syntheses_user_end_date` UNIQUE(`user_id`,`end_date`,`period`)
+	CONSTRAINT `syntheses_user_end_date` UNIQUE(`user_id`,`is_calendar_week`,`end_date`,`period`)
 );
 --> statement-breakpoint
 ALTER TABLE `identities` ADD CONSTRAINT `identities_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -192,6 +189,7 @@ ALTER TABLE `jobs` ADD CONSTRAINT `jobs_entry_id_entries_id_fk` FOREIGN KEY (`en
 ALTER TABLE `active_days` ADD CONSTRAINT `active_days_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `applications` ADD CONSTRAINT `applications_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `invites` ADD CONSTRAINT `invites_cohort_number_cohorts_cohort_number_fk` FOREIGN KEY (`cohort_number`) REFERENCES `cohorts`(`cohort_number`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `invites` ADD CONSTRAINT `invites_applicant_id_users_id_fk` FOREIGN KEY (`applicant_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `memberships` ADD CONSTRAINT `memberships_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `memberships` ADD CONSTRAINT `memberships_cohort_number_cohorts_cohort_number_fk` FOREIGN KEY (`cohort_number`) REFERENCES `cohorts`(`cohort_number`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `memberships` ADD CONSTRAINT `memberships_invite_code_invites_code_fk` FOREIGN KEY (`invite_code`) REFERENCES `invites`(`code`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,6 +1,5 @@
 import { groupBy, isEmpty, mapValues, uniq } from "lodash-es";
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiResponsesObject } from "zod-openapi";
-import { synthesisSchema } from "../features/syntheses/schemas.ts";
 import { apiErrorSchema, ERROR_STATUSES, type ErrorCode } from "./errors.ts";
 import type { Route } from "./route.ts";
 
@@ -10,7 +9,6 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     info: { title: "Warmdown API", version: "1.0.0" },
     components: {
       securitySchemes: { sessionToken: { type: "http", scheme: "bearer" } },
-      schemas: { Synthesis: synthesisSchema },
     },
     paths: mapValues(groupBy(routes, "path"), (pathRoutes) =>
       Object.fromEntries(pathRoutes.map((route) => [route.method, describeOperation(route)])),

@@ -5,6 +5,7 @@ import { entryRoutes } from "../features/entries/routes.ts";
 import { healthRoutes } from "../features/health/routes.ts";
 import { membershipRoutes } from "../features/membership/routes.ts";
 import { sportRoutes } from "../features/sports/routes.ts";
+import { synthesisRoutes } from "../features/syntheses/routes.ts";
 import type { Route } from "./route.ts";
 
 export const ROUTES: Route[] = [
@@ -13,6 +14,7 @@ export const ROUTES: Route[] = [
   ...applicationRoutes,
   ...membershipRoutes,
   ...entryRoutes,
+  ...synthesisRoutes,
   ...sportRoutes,
   ...healthRoutes,
 ];

@@ -1,5 +1,5 @@
-import { boolean, int, mysqlEnum, mysqlTable, text, uniqueIndex } from "drizzle-orm/mysql-core";
-import { SYNTHESIS_PERIODS, type Drop, type Pattern } from "../../features/syntheses/schemas.ts";
+import { boolean, mysqlEnum, mysqlTable, uniqueIndex } from "drizzle-orm/mysql-core";
+import { SYNTHESIS_PERIODS, type SynthesisContent } from "../../features/syntheses/schemas.ts";
 import { calendarDate, instant, jsonText, uuid } from "../columns.ts";
 import { users } from "./accounts.ts";
 
@@ -11,14 +11,16 @@ export const syntheses = mysqlTable(
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     period: mysqlEnum(SYNTHESIS_PERIODS).notNull(),
-    startDate: calendarDate().notNull(),
     endDate: calendarDate().notNull(),
-    finished: boolean().notNull(),
-    entryCount: int().notNull(),
-    summary: text().notNull(),
-    drops: jsonText<Drop[]>().notNull(),
-    patterns: jsonText<Pattern[]>().notNull(),
-    createdAt: instant().notNull(),
+    /** True for a Monday-to-Sunday week, which is kept. False for a rolling period, which the next one replaces. */
+    isCalendarWeek: boolean().notNull(),
+    /** Both are null from a change to a source entry until the synthesis is next read. */
+    content: jsonText<SynthesisContent>(),
+    generatedAt: instant(),
   },
-  (table) => [uniqueIndex("syntheses_user_end_date").on(table.userId, table.endDate, table.period)],
+  (table) => [
+    uniqueIndex("syntheses_user_end_date").on(table.userId, table.isCalendarWeek, table.endDate, table.period),
+  ],
 );
+
+export type SynthesisRow = typeof syntheses.$inferSelect;

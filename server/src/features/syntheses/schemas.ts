@@ -30,6 +30,21 @@ export const synthesisSchema = z
   })
   .meta({ id: "Synthesis" });
 
+export const currentSynthesisQuerySchema = z.object({ period: z.enum(SYNTHESIS_PERIODS) });
+
+export const currentSynthesisSchema = z.object({
+  synthesis: synthesisSchema.nullable().describe("Null below 3 entries in a week or 8 in a month."),
+});
+
+export const synthesisPageQuerySchema = z.object({
+  before: z.iso.date().optional().describe("The endDate of the previous page's last synthesis."),
+});
+
+export const synthesisPageSchema = z.object({ syntheses: z.array(synthesisSchema), hasMore: z.boolean() });
+
+export type SynthesisPeriod = (typeof SYNTHESIS_PERIODS)[number];
 export type Drop = z.infer<typeof dropSchema>;
 export type Pattern = z.infer<typeof patternSchema>;
 export type Synthesis = z.infer<typeof synthesisSchema>;
+export type SynthesisContent = Pick<Synthesis, "entryCount" | "summary" | "drops" | "patterns">;
+export type SynthesisPage = z.infer<typeof synthesisPageSchema>;
