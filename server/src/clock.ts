@@ -1,5 +1,9 @@
 import { DateTime } from "luxon";
 
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
 export interface Clock {
   getNow(): Date;
 }

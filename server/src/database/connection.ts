@@ -1,8 +1,9 @@
 import { drizzle, type MySql2Database } from "drizzle-orm/mysql2";
 import { noop } from "lodash-es";
 import { createPool, type Pool } from "mysql2/promise";
+import { describeCause, UsageError } from "../process.ts";
 
-export type Database = MySql2Database & { $client: Pool };
+export type Database = MySql2Database & { $client: Pool; name: string };
 
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 
@@ -10,10 +11,10 @@ export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 export type Queryable = Database | Transaction;
 
 /**
- * Opens a connection pool. Code inside a transaction must query through that transaction only:
+ * Opens and tests a connection pool. Code inside a transaction must query through that transaction only:
  * waiting for a second connection deadlocks once the pool is exhausted.
  */
-export function openDatabase(url: string): Database {
+export async function openDatabase(url: string): Promise<Database> {
   const pool = createPool({ uri: url, charset: "utf8mb4_bin", timezone: "Z", dateStrings: ["DATE"], trace: false });
 
   pool.pool.on("connection", (connection) => {
@@ -28,7 +29,14 @@ export function openDatabase(url: string): Database {
     }
   });
 
-  return drizzle({ client: pool, casing: "snake_case" });
+  try {
+    await pool.query("SELECT 1");
+  } catch (cause) {
+    await pool.end();
+    throw createConnectionError(url, cause);
+  }
+
+  return Object.assign(drizzle({ client: pool, casing: "snake_case" }), { name: getDatabaseName(url) });
 }
 
 export function closeDatabase(database: Database): Promise<void> {
@@ -37,4 +45,12 @@ export function closeDatabase(database: Database): Promise<void> {
 
 export function getDatabaseName(url: string): string {
   return decodeURIComponent(new URL(url).pathname.slice(1));
+}
+
+export function createConnectionError(url: string, cause: unknown): UsageError {
+  const { host, pathname } = new URL(url);
+
+  return new UsageError(
+    `Cannot use the MySQL database ${host}${pathname} (${describeCause(cause)}). Check DATABASE_URL and that MySQL is running.`,
+  );
 }

@@ -76,3 +76,12 @@ export class ApiError extends Error {
     this.retryAfterSec = options.retryAfterSec;
   }
 }
+
+/** Awaits a call to another service, and reports its failure as a 503, which clients retry. */
+export async function awaitService<Result>(serviceName: string, call: PromiseLike<Result>): Promise<Result> {
+  try {
+    return await call;
+  } catch (cause) {
+    throw new ApiError("service_unavailable", `${serviceName} is unavailable`, { cause });
+  }
+}

@@ -7,7 +7,9 @@ import { ApiError, type ErrorCode } from "./errors.ts";
 import { JSON_BODY, type BodyFormat } from "./requestBody.ts";
 import type { ResponseFormat } from "./responses.ts";
 
-type RequestSchemas = { params?: z.ZodObject; query?: z.ZodObject; body?: z.ZodType };
+const MAX_REPORTED_ISSUE_COUNT = 10;
+
+type RequestSchemas = z.ZodRawShape & { params?: z.ZodObject; query?: z.ZodObject; body?: z.ZodType };
 
 type Operation<Schemas extends RequestSchemas> = {
   operationId: string;
@@ -22,12 +24,12 @@ type Operation<Schemas extends RequestSchemas> = {
   errors?: ErrorCode[];
 };
 
-type Input<Schemas extends RequestSchemas> = z.output<z.ZodObject<z.util.Writeable<Schemas>>> & { request: Request };
+type Input<Schemas extends RequestSchemas> = z.output<z.ZodObject<z.util.Writeable<Schemas>>>;
 
 type Handler<HandlerInput, Result> = (input: HandlerInput, dependencies: AppDependencies) => Result | Promise<Result>;
 
 type AccessAndHandler<Schemas extends RequestSchemas, Result> =
-  | { access: "public"; handler: Handler<Input<Schemas>, Result> }
+  | { access: "public"; handler: Handler<Input<Schemas> & { clientIp: string }, Result> }
   | { access: "signed-in" | "member"; handler: Handler<Input<Schemas> & { session: Session }, Result> };
 
 type RouteDeclaration<Schemas extends RequestSchemas, Result> = Operation<Schemas> &
@@ -55,14 +57,18 @@ export function defineRoute<Schemas extends RequestSchemas, Result>(
     const parsed = inputSchema.safeParse(request);
     if (!parsed.success) throw new ApiError("invalid_request", describeIssues(parsed.error));
 
-    return { ...parsed.data, request };
+    return parsed.data;
   }
 
   async function runHandler(request: Request, response: Response, dependencies: AppDependencies): Promise<Result> {
-    if (declaration.access === "public") return declaration.handler(await readInput(request, response), dependencies);
+    if (declaration.access === "public") {
+      const input = await readInput(request, response);
+      return declaration.handler({ ...input, clientIp: request.ip ?? "unknown" }, dependencies);
+    }
 
     const session = await authenticateRequest(dependencies, request, declaration.access);
-    return declaration.handler({ ...(await readInput(request, response)), session }, dependencies);
+    const input = await readInput(request, response);
+    return declaration.handler({ ...input, session }, dependencies);
   }
 
   return {
@@ -74,8 +80,6 @@ export function defineRoute<Schemas extends RequestSchemas, Result>(
     },
   };
 }
-
-const MAX_REPORTED_ISSUE_COUNT = 10;
 
 function describeIssues(error: z.ZodError): string {
   return error.issues

@@ -18,6 +18,8 @@ export const invites = mysqlTable("invites", {
     .notNull()
     .references(() => cohorts.cohortNumber),
   createdAt: instant().notNull(),
+  /** The user the code was mailed to, if any. It does not restrict who redeems it. */
+  applicantId: uuid().references(() => users.id, { onDelete: "set null" }),
   redeemedAt: instant(),
 });
 

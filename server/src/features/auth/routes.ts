@@ -17,7 +17,7 @@ export const authRoutes = [
     request: { body: z.object({ email: emailSchema }) },
     response: respondWithStatus(202),
     errors: ["rate_limited"],
-    handler: ({ body, request }, dependencies) => sendSignInLink(dependencies, body.email, request.ip ?? "unknown"),
+    handler: ({ body, clientIp }, dependencies) => sendSignInLink(dependencies, body.email, clientIp),
   }),
 
   defineRoute({

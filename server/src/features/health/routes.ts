@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { z } from "zod";
-import { ApiError } from "../../http/errors.ts";
+import { awaitService } from "../../http/errors.ts";
 import { respondWithJson } from "../../http/responses.ts";
 import { defineRoute } from "../../http/route.ts";
 
@@ -14,10 +14,7 @@ export const healthRoutes = [
     request: {},
     response: respondWithJson(z.object({ database: z.literal("ok") })),
     handler: async (_input, { database }) => {
-      await database.execute(sql`select 1`).catch((cause: unknown) => {
-        throw new ApiError("service_unavailable", "database is unavailable", { cause });
-      });
-
+      await awaitService("database", database.execute(sql`select 1`));
       return { database: "ok" as const };
     },
   }),

@@ -1,0 +1,46 @@
+import { and, eq, ne } from "drizzle-orm";
+import type { AppDependencies } from "../../app.ts";
+import type { Transaction } from "../../database/connection.ts";
+import { entries, entryTombstones, type EntryRow } from "../../database/schema/entries.ts";
+import { lockUser } from "../accounts/userLock.ts";
+import { refreshActiveDay } from "../membership/activeDays.ts";
+import { invalidateSyntheses } from "../syntheses/invalidation.ts";
+import { markAudioOrphaned, purgeAudio } from "./orphanedAudio.ts";
+import { createNotFoundError, findEntryRow, hasTombstone, type EntryKey } from "./queries.ts";
+import { allocateRevision } from "./revisions.ts";
+
+/** An id that the server has never seen gets a tombstone too, so a delayed request cannot create the entry. */
+export async function deleteEntry(dependencies: AppDependencies, key: EntryKey): Promise<void> {
+  const { database, clock } = dependencies;
+
+  const deletedEntry = await database.transaction(async (transaction) => {
+    await lockUser(transaction, key.userId);
+    if (await hasTombstone(transaction, key)) return undefined;
+
+    await assertNotOwnedByOtherUser(transaction, key);
+    const revision = await allocateRevision(transaction, key.userId);
+    await transaction.insert(entryTombstones).values({ ...key, revision });
+
+    const entry = await findEntryRow(transaction, key);
+    if (entry) await deleteEntryRow(transaction, entry, clock.getNow());
+
+    return entry;
+  });
+
+  if (deletedEntry?.audioKey) await purgeAudio(dependencies, deletedEntry.audioKey);
+}
+
+async function assertNotOwnedByOtherUser(transaction: Transaction, key: EntryKey): Promise<void> {
+  const isOwnedByOtherUser = and(eq(entries.id, key.entryId), ne(entries.userId, key.userId));
+
+  if ((await transaction.$count(entries, isOwnedByOtherUser)) > 0) throw createNotFoundError(key);
+}
+
+/** The entry's insight and job cascade. */
+async function deleteEntryRow(transaction: Transaction, entry: EntryRow, now: Date): Promise<void> {
+  await transaction.delete(entries).where(eq(entries.id, entry.id));
+  await refreshActiveDay(transaction, entry.userId, entry.localDate);
+  await invalidateSyntheses(transaction, entry.userId, entry.localDate);
+
+  if (entry.audioKey !== null) await markAudioOrphaned(transaction, entry.audioKey, now);
+}
