@@ -20,6 +20,12 @@ describe("learning", () => {
     expect(learning).toMatch(/^(?=.*\beven\b)(?=.*your backhand)/i);
   });
 
+  it("names a numbered phase that the catalogue lists only as the first", async () => {
+    const { learning } = await analyseWithTopics([createProblem("nerves", "I got nervous in the third set")]);
+
+    expect(learning).toContain("in the third set");
+  });
+
   it("sets a problem beside a strength", async () => {
     const { learning } = await analyseWithTopics([SERVE_PROBLEM, BACKHAND_STRENGTH]);
 

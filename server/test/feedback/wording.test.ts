@@ -73,6 +73,15 @@ describe("wording", () => {
     expect(ALL_TEMPLATES.filter((template) => assumption.test(template))).toEqual([]);
   });
 
+  it("plans no training for an unwell athlete outside the advice on pain and illness", () => {
+    const templates = Object.entries(SUGGESTIONS)
+      .filter(([key]) => !/^(pain|illness):problem/.test(key))
+      .flatMap(([, groups]) => groups.filter(({ readiness }) => readiness?.includes("unwell") ?? true))
+      .flatMap(({ texts }) => texts);
+
+    expect(templates.filter((template) => template.includes("{training}"))).toEqual([]);
+  });
+
   it("says to ease off and have it looked at in all pain advice", () => {
     const templates = SUGGESTIONS["pain:problem"].flatMap(({ texts }) => texts);
 

@@ -16,7 +16,7 @@ export const RECENT_ENTRY_COUNT = 7;
 
 const INTAKE_OR_WEIGHT_QUANTITY = /\d\s*(?:ml|l|oz|mg|g|kg|lbs?|kcal)\b/i;
 
-function mentionsSport(text: string, { name, terms }: Sport): boolean {
+export function mentionsSport(text: string, { name, terms }: Sport): boolean {
   const skillNames = terms.skills.map((skill) => skill.name);
 
   return containsAnyPhrase(text, [name, terms.modifier, ...skillNames, ...terms.phases]);

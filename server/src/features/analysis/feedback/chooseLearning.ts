@@ -87,7 +87,7 @@ function planLearnings(signals: Signal[], context: FeedbackContext): (LearningPl
 
   // Setting pain against a strength would read as approval of training through it.
   if (isHealthProblem(lead)) return [recurrence, takeaway];
-  if (isLoss(lead)) return [contrast, planCircumstance(signals), takeaway];
+  if (isLoss(lead)) return [contrast, takeaway];
 
   return [
     recurrence,

@@ -4,9 +4,11 @@ import type { Suggestion } from "../analyser.ts";
 import {
   MAX_SUGGESTION_COUNT,
   MAX_SUGGESTION_LENGTH,
+  mentionsSport,
   MIN_SUGGESTION_COUNT,
   RECENT_ENTRY_COUNT,
 } from "../feedbackRules.ts";
+import vocabulary from "../wording/vocabulary.json" with { type: "json" };
 import { createDefaultSignals } from "./ratingSignals.ts";
 import { isHealthProblem, isLoss, isPain, NOTABLE_WEIGHT, type FeedbackContext, type Signal } from "./signal.ts";
 import { countEntriesSinceUse, getTemplateGroups, listVariants } from "./templates.ts";
@@ -17,12 +19,22 @@ const REDUCED_SUGGESTION_COUNT = 3;
 
 type Candidate = Signal & { text: string; isRepeat: boolean; entriesSinceSubject: number };
 
+/** Some sports' names do not combine with their own nouns: "golf round" becomes "round of golf". */
+function formatSuggestion(text: string): string {
+  return upperFirst(
+    Object.entries(vocabulary.termReplacements).reduce(
+      (result, [term, replacement]) => result.replace(term, replacement),
+      text,
+    ),
+  );
+}
+
 function createCandidate(signal: Signal, context: FeedbackContext): Candidate | null {
   const pastTexts = context.history.map(({ suggestions }) => suggestions.join("\n"));
   const recentTexts = context.history.slice(0, RECENT_ENTRY_COUNT).flatMap(({ suggestions }) => suggestions);
   const texts = listVariants(SUGGESTIONS, signal, context, pastTexts)
-    .map((text) => upperFirst(text))
-    .filter((text) => text.length <= MAX_SUGGESTION_LENGTH);
+    .map(formatSuggestion)
+    .filter((text) => text.length <= MAX_SUGGESTION_LENGTH && mentionsSport(text, context.sport));
 
   const unusedText = texts.find((text) => !recentTexts.includes(text));
   const text = unusedText ?? texts[0];

@@ -10,7 +10,7 @@ const RESULT_DETAIL = String.raw`today|tonight|again|by|to|in (?:straight|the (?
 const PAST_OR_HYPOTHETICAL = /\b(?:if|thought|last (?:time|week|month|season|year))\b/i;
 
 const LOSS_PHRASE = new RegExp(
-  String.raw`${SPEAKER}(?:got|were|was) (?:beaten$|thrashed|eliminated|knocked out (?:in|of))|\b(?:tough|bad|close|narrow|heavy|another) (?:loss|defeat)\b(?! of)`,
+  String.raw`${SPEAKER}(?:got|were|was) (?:beaten(?:$| (?:by )?${SCORE})|thrashed|eliminated|knocked out (?:in|of))|\b(?:tough|bad|close|narrow|heavy|another) (?:loss|defeat)\b(?! of)`,
   "i",
 );
 

@@ -1,6 +1,8 @@
 import type { Skill } from "../../sports/types.ts";
 import type { AnalysisInput } from "../analyser.ts";
+import { containsAnyPhrase } from "../phrases.ts";
 import { TOPICS, type Polarity } from "../topics.ts";
+import vocabulary from "../wording/vocabulary.json" with { type: "json" };
 
 /** The classifier's topics, then the subjects that come from ratings, a stated result, or nothing in particular. */
 export const SUBJECTS = [...TOPICS, "mental_energy", "performance", "result", "intention", "routine"] as const;
@@ -23,6 +25,7 @@ export type Signal = {
 
 export const NOTABLE_WEIGHT = 0.5;
 
+/** `unwell` covers pain, illness and injury. */
 export const READINESS_LEVELS = ["active", "resting", "unwell"] as const;
 
 export type FeedbackContext = AnalysisInput & { readiness: (typeof READINESS_LEVELS)[number] };
@@ -40,8 +43,9 @@ export function isLoss({ subject, polarity }: Signal): boolean {
 }
 
 /** A recovery entry can come from an injured athlete who does not mention the injury, so it is never `active`. */
-export function getReadiness(signals: Signal[], { type }: AnalysisInput): FeedbackContext["readiness"] {
+export function getReadiness(signals: Signal[], { type, transcript }: AnalysisInput): FeedbackContext["readiness"] {
   if (signals.some(isHealthProblem)) return "unwell";
+  if (type !== "recovery") return "active";
 
-  return type === "recovery" ? "resting" : "active";
+  return containsAnyPhrase(transcript, vocabulary.injuryWords) ? "unwell" : "resting";
 }
