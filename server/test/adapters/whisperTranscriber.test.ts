@@ -7,19 +7,21 @@ import { decodeRecordings, generateAudio, NEVER_ABORTED, SPOKEN_ENTRY } from "..
 
 const speech = { samples: await decodeRecordings(SPOKEN_ENTRY), vocabulary: ["tennis", "second serve"] };
 
-/** Starts a stand-in for whisper.cpp that records each request's form and answers with `sendResponse`. */
-async function startWhisperServer(sendResponse: (response: ServerResponse) => void) {
+/** Starts a stand-in for whisper.cpp that records each request and answers with `sendResponse`. */
+async function startWhisperServer(sendResponse: (response: ServerResponse) => void, urlPath = "") {
+  const paths: string[] = [];
   const forms: FormData[] = [];
   const server = createServer(async (request, response) => {
     const headers = { "content-type": request.headers["content-type"] ?? "" };
     forms.push(await new Response(await buffer(request), { headers }).formData());
+    paths.push(request.url);
     sendResponse(response);
   }).listen(0, "127.0.0.1");
   await once(server, "listening");
   onTestFinished(() => server.close().closeAllConnections());
 
-  const url = `http://127.0.0.1:${server.address().port}/v1/audio/transcriptions`;
-  return { forms, transcriber: createWhisperTranscriber({ url }) };
+  const url = `http://127.0.0.1:${server.address().port}${urlPath}`;
+  return { paths, forms, transcriber: createWhisperTranscriber({ url }) };
 }
 
 function respondWithText(text: string) {
@@ -27,6 +29,18 @@ function respondWithText(text: string) {
 }
 
 describe("Whisper transcriber", () => {
+  it.each([
+    ["", "/v1/audio/transcriptions"],
+    ["/v1", "/v1/audio/transcriptions"],
+    ["/inference", "/inference"],
+  ])("with the URL path %j posts to %s", async (urlPath, expectedPath) => {
+    const { transcriber, paths } = await startWhisperServer(respondWithText("Fine."), urlPath);
+
+    await transcriber.transcribeAudio(speech, NEVER_ABORTED);
+
+    expect(paths).toEqual([expectedPath]);
+  });
+
   it("sends every decoding option, with the sport's terms as the prompt", async () => {
     const { transcriber, forms } = await startWhisperServer(respondWithText("Fine."));
 

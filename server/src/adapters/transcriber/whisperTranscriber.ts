@@ -5,6 +5,8 @@ import { hasVoiceActivity } from "../../audio/voiceActivity.ts";
 import { SAMPLE_RATE_HZ, type Transcriber } from "./transcriber.ts";
 import wordLists from "./wordLists.json" with { type: "json" };
 
+const DEFAULT_INFERENCE_PATH = "/v1/audio/transcriptions";
+
 /** Whisper's captions for sounds: "[BLANK_AUDIO]", "(wind blowing)", "*sighs*", "♪". */
 const SOUND_CAPTION_PATTERN = /\[[^\]]*\]|\([^)]*\)|\*[^*]*\*|♪/g;
 
@@ -48,15 +50,18 @@ function isHallucination(transcript: string, prompt: string): boolean {
   return transcript.split(/[.!?]/).every((sentence) => inventedSentences.includes(normalizeText(sentence)));
 }
 
-/** `url` is the full inference URL of a whisper.cpp server, such as `http://HOST:8080/v1/audio/transcriptions`. */
+/** `url` is the address of a whisper.cpp server. Without a path of its own, it gets `DEFAULT_INFERENCE_PATH`. */
 export function createWhisperTranscriber({ url }: { url: string }): Transcriber {
+  const inferenceUrl = new URL(url);
+  if (/^\/(v1\/?)?$/.test(inferenceUrl.pathname)) inferenceUrl.pathname = DEFAULT_INFERENCE_PATH;
+
   return {
     async transcribeAudio({ samples, vocabulary }, signal) {
       signal.throwIfAborted();
       if (!hasVoiceActivity(samples)) return "";
 
       const prompt = vocabulary.join(", ");
-      const response = await fetch(url, {
+      const response = await fetch(inferenceUrl, {
         method: "POST",
         body: buildForm(samples, prompt),
         redirect: "error",
