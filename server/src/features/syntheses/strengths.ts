@@ -1,4 +1,4 @@
-import { compact, maxBy, mean, meanBy, uniq } from "lodash-es";
+import { compact, maxBy, mean, meanBy, sortBy, uniq } from "lodash-es";
 import { findSkill } from "../analysis/feedback/namedTerms.ts";
 import { getSport } from "../sports/catalogue.ts";
 import { listPerformances } from "./drops.ts";
@@ -11,14 +11,15 @@ import topicWording from "./wording/topics.json" with { type: "json" };
 
 const MIN_BEST_PERFORMANCE = 6;
 const MIN_GOOD_RATING_MEAN = 3.5;
+const ENTRY_TYPE_PRIORITIES = { competition: 3, training: 2, recovery: 1 };
 const POSITIVE_RATINGS = ["sleepQuality", "mentalEnergy", "nutrition"] as const;
 
-/** Names the best-rated entry in the sport's terms. A tie goes to a competition, then to the latest entry. */
+/** Names the best-rated entry in the sport's terms. A tie goes to the higher priority, then to the latest entry. */
 function describeBestEntry(context: SummaryContext): string | null {
   const performances = listPerformances(context.entries);
   const bestPerformance = Math.max(...performances);
   const bestEntries = context.entries.filter(({ performance }) => performance === bestPerformance);
-  const entry = bestEntries.findLast(({ type }) => type === "competition") ?? bestEntries.at(-1);
+  const entry = sortBy(bestEntries, ({ type }) => ENTRY_TYPE_PRIORITIES[type]).at(-1);
   if (!entry || bestPerformance < MIN_BEST_PERFORMANCE || bestPerformance === mean(performances)) return null;
 
   const date = parseDate(entry.localDate);

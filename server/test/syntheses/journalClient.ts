@@ -1,0 +1,39 @@
+import { addDays } from "../../src/clock.ts";
+import { createMember, createRecordedEntry, createUploadedEntry } from "../support/factories.ts";
+import { runDueJobs, type TestServer } from "../support/server.ts";
+
+/** Creates a member, with shorthands for logging entries by date and reading their syntheses over HTTP. */
+export async function createJournalClient(server: TestServer, timezone = "UTC") {
+  const member = await createMember(server, { timezone });
+  const { client } = member;
+
+  function logEntry(date: string, overrides = {}) {
+    return createRecordedEntry(server, member, { recordedAt: `${date}T09:00:00Z`, ...overrides });
+  }
+
+  async function logDays(startDate: string, dayCount: number, overrides = {}) {
+    const entries = [];
+    for (let index = 0; index < dayCount; index += 1)
+      entries.push(await logEntry(addDays(startDate, index), overrides));
+
+    return entries;
+  }
+
+  async function logSpokenEntry(date: string, transcript: string, overrides = {}) {
+    const { id } = await createUploadedEntry(server, member, { recordedAt: `${date}T09:00:00Z`, ...overrides });
+    await client.patch(`/entries/${id}/transcript`).send({ transcript }).expect(200);
+    await runDueJobs(server);
+
+    return (await client.get(`/entries/${id}`).expect(200)).body;
+  }
+
+  async function requestSynthesis(period: string) {
+    return (await client.post("/syntheses").query({ period }).expect(200)).body.synthesis;
+  }
+
+  async function fetchPage(before?: string) {
+    return (await client.get("/syntheses").query({ before }).expect(200)).body;
+  }
+
+  return { client, logEntry, logDays, logSpokenEntry, requestSynthesis, fetchPage };
+}
