@@ -1,0 +1,33 @@
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { radii, spacing, tones, type Tone } from "../../constants/theme";
+import { Text } from "./Text";
+
+type NoticeProps = { title: string; message?: string; tone?: Tone; action?: ReactNode };
+
+export function Notice({ title, message = "", tone = "danger", action }: NoticeProps): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  return (
+    <View style={[styles.notice, tones[tone].surface]}>
+      <View accessible role="alert" style={styles.text}>
+        <Text variant="heading" color={tones[tone].color}>
+          {title}
+        </Text>
+        {message !== "" && (
+          <Text variant="secondary" color="textSecondary">
+            {message}
+          </Text>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
+  text: { gap: spacing.xs },
+});
