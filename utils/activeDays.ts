@@ -1,0 +1,3 @@
+export function countActiveDays(entries: { localDate: string }[]): number {
+  return new Set(entries.map((entry) => entry.localDate)).size;
+}

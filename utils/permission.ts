@@ -1,0 +1,6 @@
+import type { PermissionResponse } from "expo";
+import type { PermissionState } from "../types/permission";
+
+export function toPermissionState({ status, granted, canAskAgain }: PermissionResponse): PermissionState {
+  return granted || canAskAgain ? status : "blocked";
+}
