@@ -1,0 +1,38 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { MemberProvider } from "../../components/navigation/MemberProvider";
+import { STACK_OPTIONS } from "../../components/navigation/stackOptions";
+import { StorageErrorScreen } from "../../components/navigation/StorageErrorScreen";
+import { useJournal, useJournalState } from "../../context/MemberContext";
+import { useAccountRefresh } from "../../hooks/useAccountRefresh";
+import { useJournalSync } from "../../hooks/useJournalSync";
+
+/** Puts the tabs beneath a deep-linked screen, so that going back stays in the app. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+function MemberStack(): ReactElement {
+  const { journalStore } = useJournal();
+  const hasLoadFailed = useJournalState((state) => state.status === "failed");
+
+  useJournalSync();
+  useAccountRefresh();
+
+  if (hasLoadFailed) {
+    return <StorageErrorScreen onRetry={journalStore.load} />;
+  }
+
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="record" options={{ animation: "slide_from_bottom", gestureEnabled: false }} />
+    </Stack>
+  );
+}
+
+export default function MemberLayout(): ReactElement {
+  return (
+    <MemberProvider>
+      <MemberStack />
+    </MemberProvider>
+  );
+}

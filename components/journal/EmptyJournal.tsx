@@ -1,0 +1,50 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Search from "lucide-react-native/icons/search";
+import type { ReactElement } from "react";
+import { useAccount, useJournal, useJournalState, useSyncStatus } from "../../context/MemberContext";
+import { EmptyState } from "../ui/EmptyState";
+import { IconBadge } from "../ui/IconBadge";
+import { Skeleton } from "../ui/Skeleton";
+import { TextButton } from "../ui/TextButton";
+
+/** Says why the list has no rows: no match, still loading, not yet restored, or no entries at all. */
+export function EmptyJournal(): ReactElement {
+  const { syncEngine } = useJournal();
+  const { progress } = useAccount();
+  const hasEntries = useJournalState((state) => state.entries.length > 0);
+  const isLoading = useJournalState((state) => state.status === "loading");
+  const isRestoring = useSyncStatus((status) => !status.hasCaughtUp && progress.activeDayCount > 0);
+  const canSync = useSyncStatus((status) => status.isOnline && status.failure === null);
+
+  if (hasEntries) {
+    return (
+      <EmptyState
+        illustration={<IconBadge icon={Search} size={64} />}
+        title="Nothing matches"
+        message="Try fewer words, or clear a filter."
+      />
+    );
+  }
+
+  if (isLoading || (isRestoring && canSync)) {
+    return <Skeleton label="Loading your journal" blockHeights={[94, 94, 94, 94]} />;
+  }
+
+  if (isRestoring) {
+    return (
+      <EmptyState
+        illustration={<IconBadge icon={CloudOff} size={64} />}
+        title="Your journal is on its way"
+        message="Earlier entries appear as soon as we can reach them. You can record in the meantime."
+        action={<TextButton label="Try again" onPress={syncEngine.resume} />}
+      />
+    );
+  }
+
+  return (
+    <EmptyState
+      title="Your first entry takes 60 seconds"
+      message="Three short prompts, in your own voice. Nothing to type."
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { createElement } from "react";
+import { AppRoot } from "./AppRoot";
+import { deviceServices } from "./services/deviceServices";
+import type { Services } from "./services/services";
+
+const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
+if (typeof apiBaseUrl !== "string") {
+  throw new Error("EXPO_PUBLIC_API_URL was not set when the app was built");
+}
+
+const services: Services = { ...deviceServices, apiBaseUrl, identityProviders: [] };
+
+registerRootComponent(() => createElement(AppRoot, { services }));
