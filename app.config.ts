@@ -57,6 +57,7 @@ const config: ExpoConfig = {
     apiBaseUrl: process.env.EXPO_PUBLIC_API_URL,
     googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID,
     googleIosClientId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
   },
 };
 

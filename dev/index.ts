@@ -7,6 +7,7 @@ import { deviceServices } from "../services/deviceServices";
 import type { Services } from "../services/services";
 import { browserServices } from "./browser/browserServices";
 import { FakeApiRoot } from "./fakeApi/FakeApiRoot";
+import { createTestAccountProvider, fetchTestAccounts } from "./identity/testAccountProvider";
 
 const SERVER_PORT = 4000;
 
@@ -16,10 +17,12 @@ function getServerUrl(): string {
   return `http://${new URL(`http://${bundlerHost}`).hostname}:${SERVER_PORT}`;
 }
 
+const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL ?? getServerUrl();
+
 const services: Services = {
   ...(Platform.OS === "web" ? browserServices : deviceServices),
-  apiBaseUrl: process.env.EXPO_PUBLIC_API_URL ?? getServerUrl(),
-  identityProviders: [],
+  apiBaseUrl,
+  identityProviders: [createTestAccountProvider(() => fetchTestAccounts(apiBaseUrl))],
 };
 
 const Root = process.env.EXPO_PUBLIC_FAKE_API ? FakeApiRoot : AppRoot;

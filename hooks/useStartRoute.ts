@@ -10,9 +10,9 @@ export function useStartRoute(): string {
     case "signedOut":
       return account === null && pendingEmail === null ? "/welcome" : "/sign-in";
     case "applicant":
-      return account?.application ? "/waiting" : `/${intent}`;
+      return intent === "apply" && account?.application ? "/waiting" : `/${intent}`;
     case "onboarding":
-      return "/onboarding";
+      return account?.user.primarySport ? "/onboarding/microphone" : "/onboarding";
     case "member":
       return "/journal";
   }

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import moment from "moment";
+import { REMINDER_CONTENT } from "../constants/reminder";
 import type { PermissionState } from "../types/permission";
 import { toPermissionState } from "../utils/permission";
 
@@ -33,7 +34,13 @@ async function createAndroidChannel(): Promise<void> {
 }
 
 export const deviceReminderScheduler: ReminderScheduler = {
-  getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
+  async getPermission() {
+    const state = toPermissionState(await Notifications.getPermissionsAsync());
+
+    // Android 13 reports "denied" before it has ever asked. The first request creates the channel.
+    const isNeverRequested = state === "denied" && !(await Notifications.getNotificationChannelAsync(CHANNEL_ID));
+    return isNeverRequested ? "undetermined" : state;
+  },
   async requestPermission() {
     // Android 13 shows the permission dialog only once a channel exists.
     await createAndroidChannel();
@@ -44,7 +51,7 @@ export const deviceReminderScheduler: ReminderScheduler = {
     await createAndroidChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: REMINDER_ID,
-      content: { title: "Warmdown", body: "How did today go? It takes a minute." },
+      content: REMINDER_CONTENT,
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DAILY,
         hour: parsedTime.hour(),

@@ -4,6 +4,8 @@ import { MemberProvider } from "../../components/navigation/MemberProvider";
 import { STACK_OPTIONS } from "../../components/navigation/stackOptions";
 import { StorageErrorScreen } from "../../components/navigation/StorageErrorScreen";
 import { useJournal, useJournalState } from "../../context/MemberContext";
+import { useSynthesisRefresh } from "../../hooks/insights/useSynthesisRefresh";
+import { useDailyReminder } from "../../hooks/profile/useDailyReminder";
 import { useAccountRefresh } from "../../hooks/useAccountRefresh";
 import { useJournalSync } from "../../hooks/useJournalSync";
 
@@ -16,6 +18,8 @@ function MemberStack(): ReactElement {
 
   useJournalSync();
   useAccountRefresh();
+  useDailyReminder();
+  useSynthesisRefresh();
 
   if (hasLoadFailed) {
     return <StorageErrorScreen onRetry={journalStore.load} />;
@@ -24,6 +28,7 @@ function MemberStack(): ReactElement {
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="(space)" options={{ animation: "fade" }} />
       <Stack.Screen name="record" options={{ animation: "slide_from_bottom", gestureEnabled: false }} />
     </Stack>
   );

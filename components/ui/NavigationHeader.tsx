@@ -18,14 +18,22 @@ export function navigateBack(): void {
   }
 }
 
-type NavigationHeaderProps = { title?: string; exit?: "back" | "close" | "none"; action?: ReactNode };
+type NavigationHeaderProps = {
+  title?: string;
+  exit?: "back" | "close" | "none";
+  onExit?: () => void;
+  action?: ReactNode;
+};
 
-export function NavigationHeader({ title, exit = "back", action }: NavigationHeaderProps): ReactElement {
+export function NavigationHeader({
+  title,
+  exit = "back",
+  onExit = navigateBack,
+  action,
+}: NavigationHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        {exit !== "none" && <IconButton {...EXIT_BUTTONS[exit]} onPress={navigateBack} />}
-      </View>
+      <View style={styles.side}>{exit !== "none" && <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit} />}</View>
       <View style={styles.title}>
         {title !== undefined && (
           <Text role="heading" variant="heading" align="center" numberOfLines={1}>

@@ -4,10 +4,12 @@ import { AppRoot } from "../../AppRoot";
 import { TextButton } from "../../components/ui/TextButton";
 import { colors, spacing } from "../../constants/theme";
 import type { Services } from "../../services/services";
+import { createTestAccountProvider } from "../identity/testAccountProvider";
 import { FakeNetworkMonitor } from "../standIns/FakeNetworkMonitor";
 import { MemoryKeyValueStorage } from "../standIns/MemoryKeyValueStorage";
 import { MemoryTokenStorage } from "../standIns/MemoryTokenStorage";
 import { FakeApi, type Fault } from "./FakeApi";
+import { seedTestAccounts } from "./seedTestAccounts";
 
 const CONDITIONS: Record<string, Fault | null> = {
   Normal: null,
@@ -17,11 +19,13 @@ const CONDITIONS: Record<string, Fault | null> = {
 };
 
 const fakeApi = new FakeApi();
+const testAccounts = seedTestAccounts(fakeApi);
 const networkMonitor = new FakeNetworkMonitor();
 
 // The fake API forgets everything on reload, so the phone's storage must too.
 const fakeApiServices = {
   fetch: fakeApi.fetch,
+  identityProviders: [createTestAccountProvider(async () => testAccounts)],
   networkMonitor,
   keyValueStorage: new MemoryKeyValueStorage(),
   tokenStorage: new MemoryTokenStorage(),

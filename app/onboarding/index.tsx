@@ -1,0 +1,1 @@
+export { OnboardingSportsScreen as default } from "../../components/access/OnboardingSportsScreen";

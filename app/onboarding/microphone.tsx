@@ -1,0 +1,1 @@
+export { OnboardingMicrophoneScreen as default } from "../../components/access/OnboardingMicrophoneScreen";

@@ -1,0 +1,1 @@
+export { OnboardingReminderScreen as default } from "../../components/access/OnboardingReminderScreen";
