@@ -1,3 +1,4 @@
+import { act } from "@testing-library/react-native";
 import { FakeApi, MEMBER_ID } from "../../dev/fakeApi/FakeApi";
 import { FakeAudioRecorder } from "../../dev/standIns/FakeAudioRecorder";
 import { FakeFileSharer } from "../../dev/standIns/FakeFileSharer";
@@ -36,5 +37,5 @@ export async function createSignedInPhone({ fakeApi = new FakeApi(), userId = ME
 
 export function setAirplaneMode(phone, isEnabled) {
   phone.fakeApi.setFault(isEnabled ? { type: "offline" } : null);
-  phone.networkMonitor.setOnline(!isEnabled);
+  act(() => phone.networkMonitor.setOnline(!isEnabled));
 }

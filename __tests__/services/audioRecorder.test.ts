@@ -1,0 +1,77 @@
+import { beforeEach, expect, it, jest } from "@jest/globals";
+import { AudioModule, getRecordingPermissionsAsync, setAudioModeAsync } from "expo-audio";
+import { Platform } from "react-native";
+import { deviceAudioRecorder } from "../../services/audioRecorder";
+
+jest.mock("expo-audio", () => ({
+  AudioModule: { AudioRecorder: jest.fn() },
+  AudioQuality: { MEDIUM: 64 },
+  IOSOutputFormat: { MPEG4AAC: "aac " },
+  getRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+}));
+
+const nativeRecorder = {
+  uri: "file:///documents/recording.m4a",
+  prepareToRecordAsync: jest.fn(),
+  record: jest.fn(),
+  stop: jest.fn(),
+  release: jest.fn(),
+  getStatus: () => ({ isRecording: false, durationMillis: 1_200 }),
+};
+
+beforeEach(() => {
+  AudioModule.AudioRecorder.mockImplementation(() => nativeRecorder);
+});
+
+it("records mono AAC at 32 kbps into the document directory", async () => {
+  await deviceAudioRecorder.startRecording();
+
+  expect(nativeRecorder.prepareToRecordAsync.mock.calls[0][0]).toMatchObject({
+    extension: ".m4a",
+    numberOfChannels: 1,
+    bitRate: 32_000,
+    directory: "document",
+    android: { outputFormat: "mpeg4", audioEncoder: "aac" },
+    ios: { outputFormat: "aac " },
+  });
+});
+
+it("passes the platform's output format to the native constructor", async () => {
+  await deviceAudioRecorder.startRecording();
+
+  expect(AudioModule.AudioRecorder.mock.calls[0][0].outputFormat).toBe(
+    Platform.select({ ios: "aac ", android: "mpeg4" }),
+  );
+});
+
+it("enables recording together with playback in silent mode", async () => {
+  await deviceAudioRecorder.startRecording();
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ allowsRecording: true, playsInSilentMode: true }),
+  );
+});
+
+it("reports silence when the recorder gives no metering value", async () => {
+  const recording = await deviceAudioRecorder.startRecording();
+
+  expect(recording.getStatus()).toEqual({ isRecording: false, durationMs: 1_200, levelDb: -160 });
+});
+
+it("resolves to the file's URI on stop", async () => {
+  const recording = await deviceAudioRecorder.startRecording();
+
+  expect(await recording.stop()).toBe(nativeRecorder.uri);
+});
+
+it.each([
+  [{ status: "granted", granted: true, canAskAgain: true }, "granted"],
+  [{ status: "undetermined", granted: false, canAskAgain: true }, "undetermined"],
+  [{ status: "denied", granted: false, canAskAgain: true }, "denied"],
+  [{ status: "denied", granted: false, canAskAgain: false }, "blocked"],
+])("maps the permission %j to %s", async (response, expectedState) => {
+  getRecordingPermissionsAsync.mockResolvedValue(response);
+
+  expect(await deviceAudioRecorder.getPermission()).toBe(expectedState);
+});
