@@ -16,7 +16,7 @@ import { getTestEmail, TEST_ACCOUNTS, type TestAccount, type TestMember } from "
 
 const MOTIVATION = "My beam routine is solid in training and shaky at meets. I want to find out what changes.";
 
-/** Creates the test accounts through the production code, so their rows obey every rule. */
+/** Creates the missing test accounts, and brings the untouched journals up to today in the local time zone. */
 export function seedDatabase(dependencies: AppDependencies): Promise<void> {
   const { database, clock } = dependencies;
   const now = DateTime.fromJSDate(clock.getNow());

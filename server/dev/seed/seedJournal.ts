@@ -8,24 +8,28 @@ import type { AppDependencies } from "../../src/app.ts";
 import { decodeAudio } from "../../src/audio/decodeAudio.ts";
 import { AAC_MP4_FORMAT } from "../../src/audio/formats.ts";
 import { computeWaveform } from "../../src/audio/waveform.ts";
-import { entries } from "../../src/database/schema/entries.ts";
+import { users, type UserRow } from "../../src/database/schema/accounts.ts";
+import { entries, insights, type EntryRow, type InsightRow } from "../../src/database/schema/entries.ts";
+import { lockUser } from "../../src/features/accounts/userLock.ts";
+import { HISTORY_ENTRY_COUNT } from "../../src/features/analysis/analyser.ts";
 import { buildInsight } from "../../src/features/analysis/buildInsight.ts";
 import { createBuiltInAnalyser } from "../../src/features/analysis/builtInAnalyser.ts";
-import { storeAudio } from "../../src/features/entries/audio.ts";
-import { createEntry } from "../../src/features/entries/creation.ts";
 import { deleteEntry } from "../../src/features/entries/deletion.ts";
-import { getWritableEntryRow, type EntryKey } from "../../src/features/entries/queries.ts";
-import { updateEntry } from "../../src/features/entries/revisions.ts";
 import { entryInputSchema, transcriptUpdateSchema } from "../../src/features/entries/schemas.ts";
-import { loadAnalysisInput } from "../../src/worker/analysisInput.ts";
-import { completeAnalysis } from "../../src/worker/processEntry.ts";
+import { refreshActiveDay } from "../../src/features/membership/activeDays.ts";
+import { buildAnalysisInput } from "../../src/worker/analysisInput.ts";
 import type { TestMember } from "./testAccounts.ts";
 
 const NEVER_ABORTED = new AbortController().signal;
 
-const seedEntrySchema = entryInputSchema.extend(transcriptUpdateSchema.shape);
+type SeededEntryRow = EntryRow & { transcript: string; audioKey: string };
 
-const analyser = createBuiltInAnalyser();
+type AnalysedEntry = { entry: SeededEntryRow; insight: InsightRow };
+
+const sampleEntrySchema = entryInputSchema
+  .omit({ recordedAt: true, durationSec: true })
+  .required()
+  .extend(transcriptUpdateSchema.shape);
 
 /** Every seeded entry has this synthesised recording, which says that it is a sample. */
 const loadSampleRecording = once(async () => {
@@ -36,34 +40,89 @@ const loadSampleRecording = once(async () => {
 });
 
 export async function deleteJournal(dependencies: AppDependencies, userId: string): Promise<void> {
-  const rows = await dependencies.database
-    .select({ entryId: entries.id })
-    .from(entries)
-    .where(eq(entries.userId, userId));
+  const rows = await dependencies.database.select({ id: entries.id }).from(entries).where(eq(entries.userId, userId));
 
-  for (const { entryId } of rows) await deleteEntry(dependencies, { userId, entryId });
+  for (const { id } of rows) await deleteEntry(dependencies, { userId, entryId: id });
 }
 
-/** Logs the entries oldest first, each at its own time, so each analysis sees the history before it. */
+/** Inserts the member's analysed entries in bulk, which is much faster than uploading them one by one. */
 export async function seedJournal(
-  dependencies: AppDependencies,
+  { database, audioStore }: AppDependencies,
   userId: string,
-  { entryAges, sampleEntries }: TestMember,
+  member: TestMember,
   now: DateTime<true>,
 ): Promise<void> {
-  const { bytes, waveform, durationSec } = await loadSampleRecording();
+  if (member.entryAges.length === 0) return;
 
-  for (const [index, ageDays] of [...entryAges.entries()].reverse()) {
-    const recordedAt = chooseRecordingTime(now, ageDays);
-    const sample = sampleEntries[index % sampleEntries.length];
-    const { transcript, ...input } = seedEntrySchema.parse({ ...sample, durationSec, recordedAt: recordedAt.toISO() });
-    const key = { userId, entryId: randomUUID() };
-    const backdated = { ...dependencies, clock: { getNow: () => recordedAt.toJSDate() } };
+  const { bytes } = await loadSampleRecording();
 
-    await createEntry(backdated, key, input);
-    await storeAudio(backdated, key, bytes, AAC_MP4_FORMAT);
-    await analyseEntry(backdated, key, { transcript, waveform });
+  await database.transaction(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    const journal = await buildJournal(user, member, now);
+
+    await Promise.all(journal.map(({ entry }) => audioStore.putAudio(entry.audioKey, bytes)));
+    await transaction.insert(entries).values(journal.map(({ entry }) => entry));
+    await transaction.insert(insights).values(journal.map(({ insight }) => insight));
+    await transaction
+      .update(users)
+      .set({ revision: user.revision + journal.length })
+      .where(eq(users.id, userId));
+    for (const { entry } of journal) await refreshActiveDay(transaction, userId, entry.localDate);
+  });
+}
+
+/** Analyses the entries oldest first, so each analysis sees the history before it. Returns them newest first. */
+async function buildJournal(user: UserRow, member: TestMember, now: DateTime<true>): Promise<AnalysedEntry[]> {
+  const analyser = createBuiltInAnalyser();
+  const journal: AnalysedEntry[] = [];
+
+  for (const [index, ageDays] of [...member.entryAges.entries()].reverse()) {
+    const sample = member.sampleEntries[index % member.sampleEntries.length];
+    const revision = user.revision + journal.length + 1;
+    const entry = await buildEntryRow(user.id, sample, chooseRecordingTime(now, ageDays), revision);
+
+    const input = buildAnalysisInput(entry, entry.transcript, journal.slice(0, HISTORY_ENTRY_COUNT));
+    const { summary, insight } = await buildInsight(analyser, input, NEVER_ABORTED);
+
+    journal.unshift({
+      entry: { ...entry, summary },
+      insight: { ...insight, id: randomUUID(), entryId: entry.id, createdAt: entry.createdAt },
+    });
   }
+
+  return journal;
+}
+
+async function buildEntryRow(
+  userId: string,
+  sample: unknown,
+  recordedAt: DateTime<true>,
+  revision: number,
+): Promise<SeededEntryRow> {
+  const { waveform, durationSec } = await loadSampleRecording();
+  const id = randomUUID();
+  const instant = recordedAt.toJSDate();
+
+  return {
+    ...sampleEntrySchema.parse(sample),
+    id,
+    userId,
+    recordedAt: recordedAt.toISO(),
+    recordedAtUtc: instant,
+    localDate: recordedAt.toISODate(),
+    durationSec,
+    audioKey: `${userId}/${id}.${AAC_MP4_FORMAT.extension}`,
+    audioMediaType: AAC_MP4_FORMAT.contentType,
+    audioReceivedAt: instant,
+    waveform,
+    transcriptEdited: false,
+    status: "analysed",
+    failReason: null,
+    summary: null,
+    revision,
+    createdAt: instant,
+    updatedAt: instant,
+  };
 }
 
 /** Returns an evening time that varies by day and is never in the future. */
@@ -71,20 +130,4 @@ function chooseRecordingTime(now: DateTime<true>, ageDays: number): DateTime<tru
   const evening = now.minus({ days: ageDays }).set({ hour: 17 + (ageDays % 3), minute: (ageDays * 23) % 60 });
 
   return DateTime.min(evening, now).startOf("minute");
-}
-
-/** Does the worker's job with a known transcript. */
-async function analyseEntry(
-  { database, clock }: AppDependencies,
-  key: EntryKey,
-  transcription: { transcript: string; waveform: number[] },
-): Promise<void> {
-  const entry = await getWritableEntryRow(database, key);
-  const input = await loadAnalysisInput(database, entry, transcription.transcript);
-  const feedback = await buildInsight(analyser, input, NEVER_ABORTED);
-
-  await database.transaction(async (transaction) => {
-    await updateEntry(transaction, key, transcription, clock.getNow());
-    await completeAnalysis(transaction, entry, feedback, clock.getNow());
-  });
 }

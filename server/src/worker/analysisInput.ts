@@ -1,39 +1,44 @@
 import { and, desc, eq, lt } from "drizzle-orm";
 import type { Database } from "../database/connection.ts";
-import { entries, insights, type EntryRow } from "../database/schema/entries.ts";
+import { entries, insights, type EntryRow, type InsightRow } from "../database/schema/entries.ts";
 import { HISTORY_ENTRY_COUNT, type AnalysisInput, type PastEntry } from "../features/analysis/analyser.ts";
 import { pickMetrics } from "../features/entries/serialization.ts";
 import { getSport } from "../features/sports/catalogue.ts";
 
-export async function loadAnalysisInput(
-  database: Database,
+type EntryWithInsight = { entry: EntryRow; insight: InsightRow | null };
+
+/** Returns the user's last `HISTORY_ENTRY_COUNT` entries recorded before `entry`, newest first. */
+export function listEarlierEntries(database: Database, entry: EntryRow): Promise<EntryWithInsight[]> {
+  return database
+    .select({ entry: entries, insight: insights })
+    .from(entries, { forceIndex: "entries_user_recorded_at" })
+    .leftJoin(insights, eq(insights.entryId, entries.id))
+    .where(and(eq(entries.userId, entry.userId), lt(entries.recordedAtUtc, entry.recordedAtUtc)))
+    .orderBy(desc(entries.recordedAtUtc))
+    .limit(HISTORY_ENTRY_COUNT);
+}
+
+export function buildAnalysisInput(
   entry: EntryRow,
   transcript: string,
-): Promise<AnalysisInput> {
+  earlierEntries: EntryWithInsight[],
+): AnalysisInput {
   return {
     sport: getSport(entry.sportId),
     type: entry.type,
     localDate: entry.localDate,
     metrics: pickMetrics(entry),
     transcript,
-    history: await listPastEntries(database, entry),
+    history: earlierEntries.map(convertToPastEntry),
   };
 }
 
-async function listPastEntries(database: Database, { userId, recordedAtUtc }: EntryRow): Promise<PastEntry[]> {
-  const rows = await database
-    .select({ entry: entries, insight: insights })
-    .from(entries, { forceIndex: "entries_user_recorded_at" })
-    .leftJoin(insights, eq(insights.entryId, entries.id))
-    .where(and(eq(entries.userId, userId), lt(entries.recordedAtUtc, recordedAtUtc)))
-    .orderBy(desc(entries.recordedAtUtc))
-    .limit(HISTORY_ENTRY_COUNT);
-
-  return rows.map(({ entry, insight }) => ({
+function convertToPastEntry({ entry, insight }: EntryWithInsight): PastEntry {
+  return {
     localDate: entry.localDate,
     metrics: pickMetrics(entry),
     topics: insight?.topics ?? [],
     suggestions: insight?.suggestions ?? [],
     learning: insight?.learning ?? null,
-  }));
+  };
 }

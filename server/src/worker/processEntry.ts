@@ -8,7 +8,7 @@ import { findEntryRow } from "../features/entries/queries.ts";
 import { updateEntry } from "../features/entries/revisions.ts";
 import { getSport, getVocabulary } from "../features/sports/catalogue.ts";
 import { invalidateSyntheses } from "../features/syntheses/invalidation.ts";
-import { loadAnalysisInput } from "./analysisInput.ts";
+import { buildAnalysisInput, listEarlierEntries } from "./analysisInput.ts";
 import type { WorkerDependencies } from "./dependencies.ts";
 import { deleteJob, writeUnderLease, type LeasedJob } from "./jobQueue.ts";
 
@@ -37,7 +37,8 @@ export async function processEntry(
     transcript = transcription.transcript;
   }
 
-  const feedback = await buildInsight(analyser, await loadAnalysisInput(database, entry, transcript), signal);
+  const input = buildAnalysisInput(entry, transcript, await listEarlierEntries(database, entry));
+  const feedback = await buildInsight(analyser, input, signal);
   await writeUnderLease(database, job, (transaction) => completeAnalysis(transaction, entry, feedback, clock.getNow()));
 }
 
@@ -58,7 +59,7 @@ async function transcribeEntry(
 }
 
 /** Stores `feedback`, marks the entry as analysed and removes its job. */
-export async function completeAnalysis(
+async function completeAnalysis(
   transaction: Transaction,
   { id: entryId, userId, localDate }: EntryRow,
   feedback: Feedback,
