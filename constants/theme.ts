@@ -20,6 +20,8 @@ export const colors = {
 
   space: "#8DB4E8",
   spaceSurface: "#121923",
+  spaceCard: "rgba(141, 180, 232, 0.06)",
+  spaceCardBorder: "rgba(141, 180, 232, 0.18)",
   spaceBorder: "rgba(141, 180, 232, 0.35)",
 
   success: "#86D6B0",

@@ -10,6 +10,8 @@ type ScreenProps = {
   /** Stays within reach of the thumb, above the keyboard. */
   footer?: ReactNode;
   glowColor?: ColorName;
+  /** Drawn behind the content, across the safe areas. */
+  backdrop?: ReactNode;
   /** False when `children` bring their own list. */
   isScrollable?: boolean;
   /** True on tab screens, where the tab bar covers the bottom safe area. */
@@ -22,6 +24,7 @@ export function Screen({
   header,
   footer,
   glowColor = "accent",
+  backdrop,
   isScrollable = true,
   hasTabBar = false,
   contentStyle,
@@ -31,6 +34,7 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
       <Glow color={glowColor} />
+      {backdrop}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {isScrollable ? (

@@ -1,14 +1,21 @@
-import type { Account, Entry, EntryChanges, EntryInput } from "../../api/types";
+import type { SynthesisPage } from "../../api/syntheses";
+import type { Account, Entry, EntryChanges, EntryInput, Synthesis, SynthesisPeriod } from "../../api/types";
 import { getLocalDate } from "../../utils/dates";
 import { FIXED_TIMESTAMP, INSIGHT, SUMMARY, TRANSCRIPTION } from "./fixtures";
 import { Refusal } from "./Refusal";
+import { createSampleSynthesis } from "./synthesisFixtures";
 
 const PAGE_SIZE = 200;
+const SYNTHESIS_PAGE_SIZE = 20;
 
 /** One user's data on the fake API. Every entry gets the same fixed transcript and insight. */
 export class FakeUser {
   account: Account;
   isAnalysisPaused = false;
+  /** A period that is set here replaces the sample synthesis. */
+  syntheses: Partial<Record<SynthesisPeriod, Synthesis>> = {};
+  /** Newest first. */
+  finishedWeeks: Synthesis[] = [];
   readonly entries = new Map<string, Entry>();
   readonly audio = new Map<string, Uint8Array>();
   private readonly deletionRevisions = new Map<string, number>();
@@ -91,6 +98,18 @@ export class FakeUser {
       revision,
       hasMore: revision < this.revision,
     };
+  }
+
+  getSynthesis(period: SynthesisPeriod): Synthesis | null {
+    return this.syntheses[period] ?? createSampleSynthesis(period, [...this.entries.values()]);
+  }
+
+  listSyntheses(before: string | null): SynthesisPage {
+    const syntheses = [this.getSynthesis("week"), this.getSynthesis("month"), ...this.finishedWeeks]
+      .filter((synthesis) => synthesis !== null)
+      .filter(({ endDate }) => before === null || endDate < before);
+
+    return { syntheses: syntheses.slice(0, SYNTHESIS_PAGE_SIZE), hasMore: syntheses.length > SYNTHESIS_PAGE_SIZE };
   }
 
   private storeEntry(fields: Omit<Entry, "revision">): Entry {

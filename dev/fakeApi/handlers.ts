@@ -91,6 +91,11 @@ export const HANDLERS: Handlers = {
   editTranscript: ({ getUser, entryId, body }) =>
     getUser().updateEntry(entryId, { ...body, transcriptEdited: true, status: "transcribed", failReason: null }),
 
+  generateSynthesis: ({ getUser, query }) => ({
+    synthesis: getUser().getSynthesis(query.get("period") === "month" ? "month" : "week"),
+  }),
+  listSyntheses: ({ getUser, query }) => getUser().listSyntheses(query.get("before")),
+
   listSports: () => ({ sports: [{ ...getSport("tennis"), category: "racket" }] }),
   getHealth: () => ({ database: "ok" }),
 };

@@ -6,6 +6,8 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="journal" />
+      <Tabs.Screen name="insights" />
+      <Tabs.Screen name="space" />
     </Tabs>
   );
 }

@@ -1,0 +1,1 @@
+export { EarlierWeeksScreen as default } from "../../components/insights/EarlierWeeksScreen";

@@ -1,0 +1,45 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+import type { Drop } from "../../api/types";
+import type { PeriodDay } from "../../utils/periodStatistics";
+import { buildDataSets, PLOT_MAXIMUM } from "./chartDataSets";
+import { getDaySpacing, PLOT_HEIGHT, PLOT_INSET } from "./chartGeometry";
+
+/** gifted-charts adds this space above the maximum value. */
+const LIBRARY_TOP_PADDING = 10;
+
+type ChartLinesProps = { days: PeriodDay[]; drops: Drop[]; width: number };
+
+/** Memoised, so that dragging across the days does not redraw the lines. */
+export const ChartLines = memo(function ChartLines({ days, drops, width }: ChartLinesProps): ReactElement {
+  const dataSets = buildDataSets(days, drops);
+
+  return (
+    <View aria-hidden style={styles.lines}>
+      <LineChart
+        // gifted-charts keeps each set's path in state by index, which is stale when the number of sets changes.
+        key={dataSets.length}
+        dataSet={dataSets}
+        interpolateMissingValues={false}
+        extrapolateMissingValues={false}
+        maxValue={PLOT_MAXIMUM}
+        width={width}
+        height={PLOT_HEIGHT}
+        spacing={getDaySpacing(width, days.length)}
+        initialSpacing={PLOT_INSET}
+        endSpacing={PLOT_INSET}
+        overflowBottom={PLOT_INSET}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        disableScroll
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  lines: { position: "absolute", top: -LIBRARY_TOP_PADDING, left: 0, right: 0, pointerEvents: "none" },
+});

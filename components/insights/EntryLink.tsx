@@ -1,0 +1,36 @@
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement } from "react";
+import { useJournalState } from "../../context/MemberContext";
+import { findEntry } from "../../stores/journalStore";
+import { formatLocalTime } from "../../utils/dates";
+import { formatPeriodDate } from "../../utils/periods";
+import { getSport } from "../../utils/sports";
+import { TextButton } from "../ui/TextButton";
+
+type EntryLinkProps = {
+  entryId: string;
+  /** Tells apart two entries of one day. */
+  showsTime: boolean;
+};
+
+/** Renders nothing for an entry that another phone has not finished uploading. */
+export function EntryLink({ entryId, showsTime }: EntryLinkProps): ReactElement | null {
+  const entry = useJournalState((state) => findEntry(state, entryId));
+  if (!entry) {
+    return null;
+  }
+
+  const weekday = formatPeriodDate(entry.localDate, "dddd");
+  const time = showsTime ? ` ${formatLocalTime(entry.recordedAt)}` : "";
+  const activity = entry.type === "competition" ? getSport(entry.sportId).competitionTerm : entry.type;
+
+  return (
+    <TextButton
+      label={`Open ${weekday}'s${time} ${activity}`}
+      trailingIcon={ChevronRight}
+      align="flex-start"
+      onPress={() => router.navigate(`/entry/${entryId}`)}
+    />
+  );
+}

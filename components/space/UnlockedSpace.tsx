@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { spacing } from "../../constants/theme";
+import { IconBadge } from "../ui/IconBadge";
+import { Text } from "../ui/Text";
+import { EXERCISES } from "./exercises";
+import { Fade } from "./Fade";
+import { MoonIllustration } from "./MoonIllustration";
+import { SpaceCard } from "./SpaceCard";
+
+const COMPACT_HEIGHT = 700;
+
+export function UnlockedSpace(): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+
+  return (
+    <Fade style={styles.content}>
+      <View style={styles.illustration}>
+        <MoonIllustration diameter={isCompact ? 48 : 96} elevation={1} />
+      </View>
+      {EXERCISES.map(({ route, title, description, icon }) => (
+        <SpaceCard
+          key={route}
+          onPress={() => router.navigate(route)}
+          style={[styles.tile, isCompact && styles.compactTile]}
+        >
+          <IconBadge icon={icon} tone="space" size={isCompact ? 40 : 52} />
+          <View style={styles.text}>
+            <Text variant="learning">{title}</Text>
+            <Text variant={isCompact ? "caption" : "secondary"} color="textSecondary">
+              {description}
+            </Text>
+          </View>
+        </SpaceCard>
+      ))}
+    </Fade>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md },
+  illustration: { flexGrow: 1, justifyContent: "center" },
+  tile: { flexDirection: "row", alignItems: "center", gap: spacing.lg, padding: spacing.gutter },
+  compactTile: { gap: spacing.md, padding: spacing.md },
+  text: { flex: 1 },
+});

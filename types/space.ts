@@ -1,0 +1,2 @@
+export type SpaceProgress =
+  { status: "loading" } | { status: "locked"; activeDayCount: number } | { status: "unlocked" };
