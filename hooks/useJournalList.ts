@@ -19,10 +19,8 @@ export function useJournalList(): JournalList {
   const [limit, setLimit] = useState(PAGE_SIZE);
 
   const deferredFilter = useDeferredValue(filter);
-  const rows = useMemo(
-    () => buildJournalRows(filterEntries(entries, deferredFilter, limit)),
-    [entries, deferredFilter, limit],
-  );
+  const matches = useMemo(() => filterEntries(entries, deferredFilter, limit), [entries, deferredFilter, limit]);
+  const rows = useMemo(() => buildJournalRows(matches), [matches]);
 
   return {
     rows,
@@ -31,6 +29,7 @@ export function useJournalList(): JournalList {
       setFilter(nextFilter);
       setLimit(PAGE_SIZE);
     },
-    showNextPage: () => setLimit((currentLimit) => currentLimit + PAGE_SIZE),
+    // FlashList reports its end again for every new `rows`, so the limit must stop growing with the matches.
+    showNextPage: () => setLimit(matches.length + PAGE_SIZE),
   };
 }
