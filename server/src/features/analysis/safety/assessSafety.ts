@@ -1,27 +1,51 @@
-import { matchRules, type SafetySignals } from "./matchRules.ts";
-import { normaliseWords, type TextRange } from "./normaliseWords.ts";
-import { mergeRanges } from "./ranges.ts";
+import { splitClauses } from "../classifier/clauses.ts";
+import { matchRules } from "./matchRules.ts";
+import { normaliseWords } from "./normaliseWords.ts";
+import { predictSignals } from "./predictSignals.ts";
+import { mergeRanges, overlapsAny, type SafetySignals, type TextRange } from "./ranges.ts";
 
-export type SafetyAssessment = {
-  risk: "none" | "borderline" | "self_harm" | "medical";
+type Risk = "none" | "borderline" | "self_harm" | "medical";
+
+type SafetyAssessment = {
+  risk: Risk;
   /** True for any self-harm signal, including a borderline one when `risk` is "medical". */
   showSupportLink: boolean;
-  /** Sorted, disjoint ranges of the transcript that must never be quoted. */
+  /** Sorted, disjoint ranges of the transcript that must never be quoted. They cover whole clauses. */
   flaggedRanges: TextRange[];
 };
 
-function selectRisk({ selfHarm, medical, borderline }: SafetySignals): SafetyAssessment["risk"] {
+type Findings = Pick<SafetySignals, "selfHarm" | "borderline" | "medical">;
+
+function collectFindings(transcript: string): Findings {
+  const words = normaliseWords(transcript);
+  const sources = [matchRules(transcript, words), predictSignals(words)];
+  const getRanges = (signal: keyof SafetySignals): TextRange[] => sources.flatMap((source) => source[signal]);
+
+  // An impact and a symptom count only together, and they are often several sentences apart.
+  const headInjuryParts = [getRanges("headImpacts"), getRanges("headSymptoms")];
+  const headInjury = headInjuryParts.every((ranges) => ranges.length > 0) ? headInjuryParts.flat() : [];
+
+  return {
+    selfHarm: getRanges("selfHarm"),
+    borderline: getRanges("borderline"),
+    medical: [...getRanges("medical"), ...headInjury],
+  };
+}
+
+function selectRisk({ selfHarm, medical, borderline }: Findings): Risk {
   if (selfHarm.length > 0) return "self_harm";
   if (medical.length > 0) return "medical";
   return borderline.length > 0 ? "borderline" : "none";
 }
 
 export function assessSafety(transcript: string): SafetyAssessment {
-  const signals = matchRules(normaliseWords(transcript));
+  const findings = collectFindings(transcript);
+  const ranges = Object.values(findings).flat();
+  const clauses = splitClauses(transcript).filter((clause) => overlapsAny(clause, ranges));
 
   return {
-    risk: selectRisk(signals),
-    showSupportLink: signals.selfHarm.length > 0 || signals.borderline.length > 0,
-    flaggedRanges: mergeRanges(Object.values(signals).flat()),
+    risk: selectRisk(findings),
+    showSupportLink: findings.selfHarm.length > 0 || findings.borderline.length > 0,
+    flaggedRanges: mergeRanges([...ranges, ...clauses]),
   };
 }

@@ -1,34 +1,47 @@
 import { mapValues } from "lodash-es";
+import type { Token } from "../classifier/tokens.ts";
 import phrases from "./data/phrases.json" with { type: "json" };
-import type { TextRange, Word } from "./normaliseWords.ts";
 import { compilePhrases, findPhrases } from "./phraseMatcher.ts";
-import { overlapsAny } from "./ranges.ts";
-
-export type SafetySignals = { selfHarm: TextRange[]; borderline: TextRange[]; medical: TextRange[] };
+import { overlapsAny, type SafetySignals, type TextRange } from "./ranges.ts";
 
 const SELF_HARM_PATTERNS = mapValues(phrases.selfHarm, (list) => compilePhrases(list, phrases.terms));
 const MEDICAL_PATTERNS = mapValues(phrases.medical, (list) => compilePhrases(list, phrases.terms));
+const SENTENCE_END_PATTERN = /[.!?\n]/;
 
-function findPhrasesOutside(words: Word[], patterns: RegExp[], exceptions: TextRange[]): TextRange[] {
-  return findPhrases(words, patterns).filter((range) => !overlapsAny(range, exceptions));
+/** An exception that spans two sentences is a coincidence ("I passed out. On the bus home…"), so it is ignored. */
+function applyExceptions(ranges: TextRange[], exceptions: TextRange[], transcript: string): TextRange[] {
+  const validExceptions = exceptions.filter(
+    ({ start, end }) => !SENTENCE_END_PATTERN.test(transcript.slice(start, end)),
+  );
+  return ranges.filter((range) => !overlapsAny(range, validExceptions));
 }
 
-function matchMedicalRules(words: Word[]): TextRange[] {
-  const exceptions = findPhrases(words, MEDICAL_PATTERNS.exceptions);
-  const statements = findPhrasesOutside(words, MEDICAL_PATTERNS.statements, exceptions);
-  const impacts = findPhrasesOutside(words, MEDICAL_PATTERNS.headImpacts, exceptions);
-  const symptoms = findPhrasesOutside(words, MEDICAL_PATTERNS.headSymptoms, exceptions);
-
-  return impacts.length > 0 && symptoms.length > 0 ? [...statements, ...impacts, ...symptoms] : statements;
-}
-
-export function matchRules(words: Word[]): SafetySignals {
-  const idioms = findPhrases(words, SELF_HARM_PATTERNS.idioms);
-  const mentions = findPhrasesOutside(words, SELF_HARM_PATTERNS.mentions, idioms);
+function matchSelfHarmRules(transcript: string, words: Token[]): Pick<SafetySignals, "selfHarm" | "borderline"> {
+  const { explicit, ambiguous, warnings, idioms, mentions } = mapValues(SELF_HARM_PATTERNS, (patterns) =>
+    findPhrases(words, patterns),
+  );
+  const statements = [...explicit, ...applyExceptions(ambiguous, idioms, transcript)];
 
   return {
-    selfHarm: findPhrasesOutside(words, SELF_HARM_PATTERNS.statements, [...idioms, ...mentions]),
-    borderline: mentions,
-    medical: matchMedicalRules(words),
+    selfHarm: applyExceptions(statements, mentions, transcript),
+    borderline: applyExceptions([...warnings, ...mentions], idioms, transcript),
   };
+}
+
+function matchMedicalRules(transcript: string, words: Token[]): Omit<SafetySignals, "selfHarm" | "borderline"> {
+  const { exceptions, ...matches } = mapValues(MEDICAL_PATTERNS, (patterns) => findPhrases(words, patterns));
+  const { statements, chestSoreness, chestExercises, headImpacts, headSymptoms } = mapValues(matches, (ranges) =>
+    applyExceptions(ranges, exceptions, transcript),
+  );
+
+  return {
+    medical: chestExercises.length > 0 ? statements : [...statements, ...chestSoreness],
+    headImpacts,
+    headSymptoms,
+  };
+}
+
+/** Applies data/phrases.json to `words`, the normalised words of `transcript`. */
+export function matchRules(transcript: string, words: Token[]): SafetySignals {
+  return { ...matchSelfHarmRules(transcript, words), ...matchMedicalRules(transcript, words) };
 }

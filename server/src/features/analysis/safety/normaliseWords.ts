@@ -1,26 +1,21 @@
+import { type Token, tokenizeText } from "../classifier/tokens.ts";
 import spelling from "./data/spelling.json" with { type: "json" };
-
-/** Offsets into the transcript; `end` is exclusive. */
-export type TextRange = { start: number; end: number };
-
-export type Word = TextRange & { text: string };
 
 const FILLERS = new Set(spelling.fillers);
 const VARIANTS = new Map(Object.entries(spelling.variants));
-const MULTI_WORD_FILLERS = spelling.fillers.filter((filler) => filler.includes(" "));
-const APOSTROPHES = /['’‘ʼ`´]/g;
-const TOKEN_PATTERN = new RegExp(`(?:${MULTI_WORD_FILLERS.join("|")})\\b|[a-z0-9]+(?:'[a-z]+)*`, "gi");
+
+function isFiller({ word }: Token, index: number, tokens: Token[]): boolean {
+  const candidates = [word, `${tokens[index - 1]?.word} ${word}`, `${word} ${tokens[index + 1]?.word}`];
+  return candidates.some((candidate) => FILLERS.has(candidate));
+}
 
 /**
- * Returns the words of `text` in lower case and one spelling, without punctuation or fillers.
+ * Returns the tokens of `text` in one spelling, without fillers or stammered repetitions.
  * The words of an expanded contraction share the range of the contraction.
  */
-export function normaliseWords(text: string): Word[] {
-  return [...text.replace(APOSTROPHES, "'").matchAll(TOKEN_PATTERN)].flatMap((match) => {
-    const token = match[0].toLowerCase().replaceAll("'", "");
-    if (FILLERS.has(token)) return [];
-
-    const range = { start: match.index, end: match.index + match[0].length };
-    return (VARIANTS.get(token) ?? token).split(" ").map((word) => ({ text: word, ...range }));
-  });
+export function normaliseWords(text: string): Token[] {
+  return tokenizeText(text)
+    .filter((token, index, tokens) => !isFiller(token, index, tokens))
+    .filter((token, index, tokens) => token.word !== tokens[index - 1]?.word)
+    .flatMap((token) => (VARIANTS.get(token.word) ?? token.word).split(" ").map((word) => ({ ...token, word })));
 }

@@ -1,4 +1,6 @@
-import { normaliseWords, type TextRange, type Word } from "./normaliseWords.ts";
+import type { Token } from "../classifier/tokens.ts";
+import { normaliseWords } from "./normaliseWords.ts";
+import type { TextRange } from "./ranges.ts";
 
 const MAX_GAP_WORD_COUNT = 4;
 const OPERATORS = new Map([
@@ -11,8 +13,8 @@ const OPERATORS = new Map([
 ]);
 const PHRASE_TOKEN_PATTERN = /\.{3}|[()[\]|]|\{\w+\}|[\w']+\*?/g;
 
-function joinWords(words: Word[]): string {
-  return words.map((word) => `${word.text} `).join("");
+function joinWords(words: Token[]): string {
+  return words.map(({ word }) => `${word} `).join("");
 }
 
 function translatePhrase(phrase: string, terms: Record<string, string>): string {
@@ -37,9 +39,9 @@ export function compilePhrases(phrases: string[], terms: Record<string, string>)
 }
 
 /** Returns the transcript range of every match of `patterns` in `words`. */
-export function findPhrases(words: Word[], patterns: RegExp[]): TextRange[] {
+export function findPhrases(words: Token[], patterns: RegExp[]): TextRange[] {
   const text = joinWords(words);
-  const wordByOffset = words.flatMap((word) => Array<Word>(word.text.length + 1).fill(word));
+  const wordByOffset = words.flatMap((token) => Array<Token>(token.word.length + 1).fill(token));
 
   return patterns
     .flatMap((pattern) => [...text.matchAll(pattern)])

@@ -1,0 +1,81 @@
+import { chunk, range, takeRight, times } from "lodash-es";
+import seedrandom from "seedrandom";
+import { shuffle } from "simple-statistics";
+import { normaliseWords } from "../src/features/analysis/safety/normaliseWords.ts";
+import { extractSafetyFeatures, stemWords } from "../src/features/analysis/safety/safetyFeatures.ts";
+import { readLabelledClauses } from "./labelledClauses.ts";
+import { readTopicClauses } from "./topicClauses.ts";
+import { trainModel, writeModel } from "./trainModel.ts";
+
+type StemmedClause = { stems: string[]; label: string };
+
+const MODEL_URL = new URL("../src/features/analysis/safety/safety.model.json", import.meta.url);
+const FILE_NAMES = ["self_harm", "medical", "head", "none"];
+const ORDINARY_LABEL = "none:ordinary";
+const RANDOM_SEED = "safety";
+const PADDED_COPY_COUNT = 2;
+const MAX_PADDING_WORD_COUNT = 4;
+const WINDOW_WORD_COUNT = 12;
+const ENTRY_WINDOW_STRIDE = 2;
+const CONNECTORS = ["", "", "", "and", "and", "but", "so", "because", "and then"];
+const TRAINING_OPTIONS = {
+  epochCount: 10,
+  learningRate: 0.6,
+  dropoutRate: 0.5,
+  minDocumentFrequency: 3,
+  minWeight: 0.15,
+};
+
+function stemClause(text: string, label: string): StemmedClause {
+  return { stems: stemWords(normaliseWords(text)), label };
+}
+
+/** Labels have the form "file:heading", such as "self_harm:burden". */
+function readSafetyClauses(): StemmedClause[] {
+  return FILE_NAMES.flatMap((fileName) =>
+    readLabelledClauses(new URL(`data/safety/${fileName}.txt`, import.meta.url)).map(({ text, label }) =>
+      stemClause(text, `${fileName}:${label}`),
+    ),
+  );
+}
+
+function readEntryWindows(): string[][] {
+  return readLabelledClauses(new URL("data/safety/entries.txt", import.meta.url)).flatMap(({ text }) => {
+    const stems = stemWords(normaliseWords(text));
+    return range(0, stems.length, ENTRY_WINDOW_STRIDE).map((start) => stems.slice(start, start + WINDOW_WORD_COUNT));
+  });
+}
+
+/**
+ * The model scores windows that cross clause boundaries, so it also trains on such windows: each safety clause between
+ * fragments of harmless clauses, harmless clauses run together, and stretches of whole harmless entries.
+ */
+function createWindows(safetyClauses: StemmedClause[], ordinaryClauses: StemmedClause[]): StemmedClause[] {
+  const random = seedrandom(RANDOM_SEED);
+  const hardNegatives = safetyClauses.filter(({ label }) => label.startsWith("none:"));
+  const harmlessStems = [...ordinaryClauses, ...hardNegatives, ...hardNegatives].map(({ stems }, index) => [
+    ...stemWords(normaliseWords(CONNECTORS[index % CONNECTORS.length] ?? "")),
+    ...stems,
+  ]);
+  const sampleStems = (): string[] => harmlessStems[Math.floor(random() * harmlessStems.length)] ?? [];
+  const sampleLength = (): number => Math.floor(random() * (MAX_PADDING_WORD_COUNT + 1));
+
+  const paddedClauses = safetyClauses.flatMap(({ stems, label }) =>
+    times(PADDED_COPY_COUNT, () => ({
+      stems: [...takeRight(sampleStems(), sampleLength()), ...stems, ...sampleStems().slice(0, sampleLength())],
+      label,
+    })),
+  );
+  const harmlessWindows = [...chunk(shuffle(harmlessStems, random).flat(), WINDOW_WORD_COUNT), ...readEntryWindows()];
+
+  return [...paddedClauses, ...harmlessWindows.map((stems) => ({ stems, label: ORDINARY_LABEL }))];
+}
+
+export function trainSafetyModel(): void {
+  const safetyClauses = readSafetyClauses();
+  const ordinaryClauses = readTopicClauses().map(({ text }) => stemClause(text, ORDINARY_LABEL));
+  const clauses = [...safetyClauses, ...ordinaryClauses, ...createWindows(safetyClauses, ordinaryClauses)];
+
+  const examples = clauses.map(({ stems, label }) => ({ features: extractSafetyFeatures(stems), label }));
+  writeModel(MODEL_URL, trainModel(examples, TRAINING_OPTIONS));
+}
