@@ -1,10 +1,9 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
-import { createElement } from "react";
+import { createElement, type ReactElement } from "react";
 import { AppRoot } from "./AppRoot";
 import { createIdentityProviders } from "./services/deviceIdentityProviders";
-import { deviceServices } from "./services/deviceServices";
-import type { Services } from "./services/services";
+import { useDeviceServices } from "./services/deviceServices";
 
 const settings = Constants.expoConfig?.extra ?? {};
 const apiBaseUrl: unknown = settings.apiBaseUrl;
@@ -12,6 +11,10 @@ if (typeof apiBaseUrl !== "string") {
   throw new Error("EXPO_PUBLIC_API_URL was not set when the app was built");
 }
 
-const services: Services = { ...deviceServices, apiBaseUrl, identityProviders: createIdentityProviders(settings) };
+const serverServices = { apiBaseUrl, identityProviders: createIdentityProviders(settings) };
 
-registerRootComponent(() => createElement(AppRoot, { services }));
+function ProductionApp(): ReactElement {
+  return createElement(AppRoot, { services: { ...useDeviceServices(), ...serverServices } });
+}
+
+registerRootComponent(ProductionApp);

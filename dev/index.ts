@@ -1,11 +1,10 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
-import { createElement } from "react";
+import { createElement, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { AppRoot } from "../AppRoot";
-import { deviceServices } from "../services/deviceServices";
-import type { Services } from "../services/services";
-import { browserServices } from "./browser/browserServices";
+import { useDeviceServices } from "../services/deviceServices";
+import { useBrowserServices } from "./browser/browserServices";
 import { FakeApiRoot } from "./fakeApi/FakeApiRoot";
 import { createTestAccountProvider, fetchTestAccounts } from "./identity/testAccountProvider";
 
@@ -18,13 +17,12 @@ function getServerUrl(): string {
 }
 
 const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL ?? getServerUrl();
-
-const services: Services = {
-  ...(Platform.OS === "web" ? browserServices : deviceServices),
-  apiBaseUrl,
-  identityProviders: [createTestAccountProvider(() => fetchTestAccounts(apiBaseUrl))],
-};
-
+const identityProviders = [createTestAccountProvider(() => fetchTestAccounts(apiBaseUrl))];
+const usePlatformServices = Platform.OS === "web" ? useBrowserServices : useDeviceServices;
 const Root = process.env.EXPO_PUBLIC_FAKE_API ? FakeApiRoot : AppRoot;
 
-registerRootComponent(() => createElement(Root, { services }));
+function DevelopmentApp(): ReactElement {
+  return createElement(Root, { services: { ...usePlatformServices(), apiBaseUrl, identityProviders } });
+}
+
+registerRootComponent(DevelopmentApp);

@@ -1,14 +1,14 @@
 import {
-  AudioModule,
   AudioQuality,
   getRecordingPermissionsAsync,
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  useAudioRecorder,
+  type AudioRecorder as NativeRecorder,
   type RecordingOptions,
   type RecordingStartOptions,
 } from "expo-audio";
-import { Platform } from "react-native";
 import { MAX_RECORDING_SEC } from "../constants/limits";
 import type { PermissionState } from "../types/permission";
 import { toPermissionState } from "../utils/permission";
@@ -48,16 +48,22 @@ const RECORDING_OPTIONS: RecordingOptions = {
   web: {},
 };
 
-export async function startRecording(startOptions: RecordingStartOptions): Promise<Recording> {
+/** The app stops at the limit itself. This keeps the file within the server's limit if JavaScript stalls. */
+const START_OPTIONS: RecordingStartOptions = { forDuration: MAX_RECORDING_SEC + 1 };
+
+async function startRecording(recorder: NativeRecorder, startOptions: RecordingStartOptions): Promise<Recording> {
   // iOS rejects `allowsRecording` without `playsInSilentMode`.
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: "doNotMix" });
-
-  // `useAudioRecorder` releases its recorder on unmount, which on Android leaves an unfinished, unplayable file.
-  // The native constructor reads the platform's options from the top level.
-  const platformOptions = Platform.OS === "ios" ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
-  const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
+  // Without options, iOS would overwrite the previous recording's file.
   await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
-  recorder.record(startOptions);
+
+  try {
+    recorder.record(startOptions);
+  } catch (error) {
+    // Android refuses to prepare again until the recorder has been stopped.
+    await recorder.stop();
+    throw error;
+  }
 
   return {
     getStatus() {
@@ -66,16 +72,18 @@ export async function startRecording(startOptions: RecordingStartOptions): Promi
     },
     async stop() {
       await recorder.stop();
-      const { uri } = recorder;
-      recorder.release();
-      return uri;
+      return recorder.uri;
     },
   };
 }
 
-export const deviceAudioRecorder: AudioRecorder = {
-  getPermission: async () => toPermissionState(await getRecordingPermissionsAsync()),
-  requestPermission: async () => toPermissionState(await requestRecordingPermissionsAsync()),
-  // The app stops at the limit. `forDuration` keeps the file within the server's limit if JavaScript stalls.
-  startRecording: () => startRecording({ forDuration: MAX_RECORDING_SEC + 1 }),
-};
+/** Call this in the root component: unmounting releases the recorder, which on Android leaves an unplayable file. */
+export function useDeviceAudioRecorder(startOptions = START_OPTIONS): AudioRecorder {
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+
+  return {
+    getPermission: async () => toPermissionState(await getRecordingPermissionsAsync()),
+    requestPermission: async () => toPermissionState(await requestRecordingPermissionsAsync()),
+    startRecording: () => startRecording(recorder, startOptions),
+  };
+}

@@ -1,5 +1,5 @@
 import { deviceAudioFileStore } from "./audioFileStore";
-import { deviceAudioRecorder } from "./audioRecorder";
+import { useDeviceAudioRecorder } from "./audioRecorder";
 import { deviceFileSharer } from "./fileSharer";
 import { deviceKeyValueStorage } from "./keyValueStorage";
 import { deviceNetworkMonitor } from "./networkMonitor";
@@ -8,13 +8,17 @@ import type { Services } from "./services";
 import { deviceTokenStorage } from "./tokenStorage";
 
 /** The identity providers are left to the entry point, because Google's library throws at import in Expo Go. */
-export const deviceServices: Omit<Services, "apiBaseUrl" | "identityProviders"> = {
-  fetch: (request) => fetch(request),
-  audioFileStore: deviceAudioFileStore,
-  audioRecorder: deviceAudioRecorder,
-  fileSharer: deviceFileSharer,
-  keyValueStorage: deviceKeyValueStorage,
-  networkMonitor: deviceNetworkMonitor,
-  reminderScheduler: deviceReminderScheduler,
-  tokenStorage: deviceTokenStorage,
-};
+export type PlatformServices = Omit<Services, "apiBaseUrl" | "identityProviders">;
+
+export function useDeviceServices(): PlatformServices {
+  return {
+    fetch: (request) => fetch(request),
+    audioFileStore: deviceAudioFileStore,
+    audioRecorder: useDeviceAudioRecorder(),
+    fileSharer: deviceFileSharer,
+    keyValueStorage: deviceKeyValueStorage,
+    networkMonitor: deviceNetworkMonitor,
+    reminderScheduler: deviceReminderScheduler,
+    tokenStorage: deviceTokenStorage,
+  };
+}

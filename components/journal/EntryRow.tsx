@@ -42,7 +42,7 @@ export const EntryRow = memo(function EntryRow({ entry }: EntryRowProps): ReactE
         <Text variant="caption" color="textSecondary">
           {label} · {formatLocalTime(entry.recordedAt)}
         </Text>
-        <Text variant="summary" numberOfLines={1} style={styles.summary}>
+        <Text variant="summary" numberOfLines={2} style={styles.summary}>
           {summary}
         </Text>
       </View>

@@ -1,16 +1,14 @@
-import type { deviceServices } from "../../services/deviceServices";
+import type { PlatformServices } from "../../services/deviceServices";
 import { FakeScheduler } from "../standIns/FakeScheduler";
 import { browserAudioFileStore } from "./browserAudioFileStore";
-import { browserAudioRecorder } from "./browserAudioRecorder";
+import { useBrowserAudioRecorder } from "./browserAudioRecorder";
 import { browserKeyValueStorage } from "./browserKeyValueStorage";
 
 const TOKEN_KEY = "sessionToken";
 
-/** Stand-ins for the device services in the browser preview. */
-export const browserServices: typeof deviceServices = {
+const browserServices: Omit<PlatformServices, "audioRecorder"> = {
   fetch: (request) => fetch(request),
   audioFileStore: browserAudioFileStore,
-  audioRecorder: browserAudioRecorder,
   keyValueStorage: browserKeyValueStorage,
   reminderScheduler: new FakeScheduler(),
 
@@ -41,3 +39,8 @@ export const browserServices: typeof deviceServices = {
     deleteSharedFile: () => Promise.resolve(),
   },
 };
+
+/** Stand-ins for the device services in the browser preview. */
+export function useBrowserServices(): PlatformServices {
+  return { ...browserServices, audioRecorder: useBrowserAudioRecorder() };
+}
