@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RATING_SCALES, WELLBEING_RATINGS, type RatingName } from "../../constants/ratings";
 import { spacing } from "../../constants/theme";
 import type { Metrics } from "../../types/journal";
@@ -8,9 +8,14 @@ import { Text } from "../ui/Text";
 
 const RATING_NAMES: RatingName[] = ["performance", ...WELLBEING_RATINGS];
 
+/** Five tiles fit a 390-point screen. On a narrower screen, or with larger text, they wrap. */
+const MIN_TILE_WIDTH = 60;
+
 type MetricTilesProps = { metrics: Metrics };
 
 export function MetricTiles({ metrics }: MetricTilesProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.row}>
       {RATING_NAMES.filter((name) => metrics[name] !== null).map((name) => {
@@ -23,7 +28,7 @@ export function MetricTiles({ metrics }: MetricTilesProps): ReactElement {
             accessible
             role="img"
             aria-label={`${label} ${metrics[name]} of ${maximum}${hoursText}`}
-            style={styles.cell}
+            style={[styles.cell, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
           >
             <Card style={styles.tile}>
               <Text variant="subtitle">
@@ -45,7 +50,7 @@ export function MetricTiles({ metrics }: MetricTilesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   cell: { flexGrow: 1 },
-  tile: { alignItems: "center", gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  tile: { alignItems: "center", gap: 0, paddingHorizontal: 0, paddingVertical: spacing.sm },
 });

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   titleRow: { flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   label: { flexGrow: 1 },
-  track: { flex: 1 },
+  track: { flex: 1, marginTop: -spacing.xs },
   slider: { height: sizes.touchTarget },
   endLabels: { justifyContent: "space-between", marginTop: -spacing.sm },
 });

@@ -52,7 +52,7 @@ export function WellbeingStep({ draft, leaveGuard }: WellbeingStepProps): ReactE
 
   return (
     <Screen header={<NavigationHeader exit="close" title="How are you today?" />} footer={footer}>
-      <Card>
+      <Card style={styles.requiredCard}>
         {WELLBEING_RATINGS.map((name) => (
           <RatingSlider
             key={name}
@@ -81,5 +81,6 @@ export function WellbeingStep({ draft, leaveGuard }: WellbeingStepProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  requiredCard: { gap: spacing.gutter },
   optionalCard: { paddingBottom: spacing.md },
 });

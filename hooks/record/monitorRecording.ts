@@ -6,8 +6,9 @@ import type { MeterStore } from "../../stores/meterStore";
 const SAMPLE_INTERVAL_MS = 100;
 const NOISE_FLOOR_DB = -55;
 
+/** Squared, because speech fills only the top of the decibel range and would otherwise draw a flat block. */
 function toLevel(levelDb: number): number {
-  return clamp(1 - levelDb / NOISE_FLOOR_DB, 0, 1);
+  return clamp(1 - levelDb / NOISE_FLOOR_DB, 0, 1) ** 2;
 }
 
 /**
