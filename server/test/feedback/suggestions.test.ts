@@ -45,6 +45,13 @@ describe("suggestions from words", () => {
     expect(listEvidence(analysis).join()).not.toContain("You said");
   });
 
+  it("words the advice on two skills differently", async () => {
+    const { suggestions } = await analyseWithTopics([], { transcript: "My serve was poor. My backhand was poor." });
+
+    const [first, second] = suggestions.map(({ text }) => text.replace(/serve|backhand/, "").slice(0, 25));
+    expect(first).not.toBe(second);
+  });
+
   it("leaves fillers out of a quote", async () => {
     const analysis = await analyseWithTopics([createProblem("nerves", "um so i was nervous and the")]);
 

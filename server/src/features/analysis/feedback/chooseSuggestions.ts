@@ -29,8 +29,10 @@ function formatSuggestion(text: string): string {
   );
 }
 
-function createCandidate(signal: Signal, context: FeedbackContext): Candidate | null {
-  const pastTexts = context.history.map(({ suggestions }) => suggestions.join("\n"));
+/** `earlierCandidates` count as the newest entry, so that one entry does not use a template or a cue twice. */
+function createCandidate(signal: Signal, earlierCandidates: Candidate[], context: FeedbackContext): Candidate | null {
+  const currentEntry = { suggestions: earlierCandidates.map(({ text }) => text) };
+  const pastTexts = [currentEntry, ...context.history].map(({ suggestions }) => suggestions.join("\n"));
   const recentTexts = context.history.slice(0, RECENT_ENTRY_COUNT).flatMap(({ suggestions }) => suggestions);
   const texts = listVariants(SUGGESTIONS, signal, context, pastTexts)
     .map(formatSuggestion)
@@ -55,9 +57,12 @@ function takeWithStrength(candidates: Candidate[], limit: number): Candidate[] {
 
 /** `signals` must be ranked. Each suggestion answers one signal and has its own evidence. */
 export function chooseSuggestions(signals: Signal[], context: FeedbackContext): Suggestion[] {
-  const candidates = [...signals, ...createDefaultSignals(context)].flatMap(
-    (signal) => createCandidate(signal, context) ?? [],
-  );
+  const candidates: Candidate[] = [];
+  for (const signal of [...signals, ...createDefaultSignals(context)]) {
+    const candidate = createCandidate(signal, candidates, context);
+    if (candidate) candidates.push(candidate);
+  }
+
   const eligibleCandidates = candidates.filter((candidate) => !candidate.isRepeat || isPain(candidate));
   const [notableCandidates, minorCandidates] = partition(
     uniqBy(eligibleCandidates, "evidence"),

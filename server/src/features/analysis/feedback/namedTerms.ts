@@ -11,11 +11,14 @@ function isAttributedToOthers(text: string, phrase: string): boolean {
   );
 }
 
+/** A name such as "putting" or "line" has other meanings, so it counts only as the athlete's or as a subject. */
+function listSkillForms({ name, spokenForms }: Skill): string[] {
+  return [...spokenForms, `my ${name}`, `our ${name}`, `${name} was`, `${name} were`, `${name} felt`];
+}
+
 /** Returns the athlete's own skill in `text`. The longest form wins, so "second serve" is preferred to "serve". */
 export function findSkill(text: string, { skills }: SportTerms): Skill | undefined {
-  const matches = skills.flatMap((skill) =>
-    findPhrases(text, [`my ${skill.name}`, ...skill.spokenForms]).map((form) => ({ skill, form })),
-  );
+  const matches = skills.flatMap((skill) => findPhrases(text, listSkillForms(skill)).map((form) => ({ skill, form })));
   const longestMatch = maxBy(matches, ({ form }) => form.length);
 
   return longestMatch && !isAttributedToOthers(text, longestMatch.form) ? longestMatch.skill : undefined;

@@ -1,17 +1,19 @@
+import { uniqBy } from "lodash-es";
+
 import type { SportTerms } from "../../sports/types.ts";
 import type { AnalysisInput } from "../analyser.ts";
 import { splitClauses } from "../classifier/clauses.ts";
-import { findTopics } from "../classifier/findTopics.ts";
 import { formatQuoteEvidence } from "../evidence.ts";
 import { findResult } from "./findResult.ts";
 import type { ScoredMention } from "./healthMentions.ts";
 import { findBodyPart, findPhase, findSkill } from "./namedTerms.ts";
 import { trimQuote } from "./quotes.ts";
 import type { Signal } from "./signal.ts";
+import { getSkillPolarity } from "./skillPolarity.ts";
 
 const TOPIC_WEIGHT = 1;
-const RESULT_WEIGHT = 1.2;
-const NEUTRAL_SKILL_WEIGHT = 0.5;
+const RESULT_WEIGHT = 1.8;
+const SKILL_WEIGHTS = { problem: 1.5, strength: 1.2, neutral: 0.4 };
 const NAMED_SKILL_BONUS = 0.5;
 
 type SignalSource = Pick<Signal, "subject" | "polarity" | "weight"> & { clause: string };
@@ -32,15 +34,16 @@ function createSpokenSignal({ subject, polarity, weight, clause }: SignalSource,
   };
 }
 
-/** The classifier reports technique once per transcript, so each clause that names a skill is classified alone. */
+/** Returns every skill that the athlete evaluated, and at most one that they only mentioned. */
 function findSkillSources(clauses: string[], terms: SportTerms): SignalSource[] {
-  return clauses
+  const sources = clauses
     .filter((clause) => findSkill(clause, terms))
-    .map((clause) => {
-      const mention = findTopics(clause).find(({ topic }) => topic === "technique");
-      const weight = mention ? TOPIC_WEIGHT : NEUTRAL_SKILL_WEIGHT;
-      return { subject: "technique", polarity: mention?.polarity ?? "neutral", weight, clause };
+    .map((clause): SignalSource => {
+      const polarity = getSkillPolarity(clause);
+      return { subject: "technique", polarity, weight: SKILL_WEIGHTS[polarity], clause };
     });
+
+  return uniqBy(sources, ({ polarity, clause }) => (polarity === "neutral" ? polarity : clause));
 }
 
 /** Keeps the last stated result, which in a tournament is the one that ended the day. */
@@ -58,8 +61,10 @@ export function collectSpokenSignals(
   { transcript, type, sport: { terms } }: AnalysisInput,
 ): Signal[] {
   const clauses = splitClauses(transcript).map(({ text }) => text);
+  // The classifier reports technique once per transcript, whereas `findSkillSources` reports it for each skill.
+  const otherMentions = mentions.filter(({ topic, quote }) => topic !== "technique" || !findSkill(quote, terms));
   const sources = [
-    ...mentions.map(({ topic, polarity, quote, score }) => ({
+    ...otherMentions.map(({ topic, polarity, quote, score }) => ({
       subject: topic,
       polarity,
       weight: TOPIC_WEIGHT + score,
