@@ -4,9 +4,9 @@ export const ADJUSTMENTS = [
   "Breathe out before you begin.",
   "Let your shoulders drop.",
   "Start slower than you want to.",
-  "Look up and see the whole picture.",
-  "After a mistake, think only “next”.",
-  "Talk to yourself like a teammate.",
+  "Look up and take it all in.",
+  "After a mistake, think “next”.",
+  "Be your own best teammate.",
 ];
 
 export const RECONNECT_PROMPTS = [

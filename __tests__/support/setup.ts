@@ -2,7 +2,9 @@ import { afterEach, beforeEach, jest } from "@jest/globals";
 import { NOW } from "./clock";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => ({
+jest.mock("react-native-reanimated", () => jest.requireMock("react-native-reanimated/mock"));
+// The mock module itself is extended, because expo-router's testing library installs it again.
+jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: jest.fn(() => false),
 }));

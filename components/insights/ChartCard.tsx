@@ -21,6 +21,7 @@ export function ChartCard({ days, drops }: ChartCardProps): ReactElement {
   const selectedDay = loggedDays.find(({ date }) => date === selectedDate);
   const entries = days.flatMap((day) => day.entries);
   const averagePerformance = getAverage(entries, "performance");
+  const ratedEntryCount = entries.filter((entry) => entry.performance !== null).length;
 
   function selectDay({ date }: PeriodDay): void {
     void selectionAsync();
@@ -41,7 +42,7 @@ export function ChartCard({ days, drops }: ChartCardProps): ReactElement {
         <View accessible style={styles.headline}>
           <Text variant="title">{averagePerformance.toFixed(1)}</Text>
           <Text variant="secondary" color="textSecondary" style={styles.caption}>
-            average performance · {entries.length}&nbsp;entries
+            average performance in&nbsp;{ratedEntryCount}&nbsp;{ratedEntryCount === 1 ? "entry" : "entries"}
           </Text>
         </View>
       )}

@@ -32,6 +32,12 @@ export function ChartLegend(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: spacing.lg },
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-evenly",
+    columnGap: spacing.xs,
+    marginHorizontal: -spacing.md,
+  },
   item: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

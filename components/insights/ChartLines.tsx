@@ -6,8 +6,8 @@ import type { PeriodDay } from "../../utils/periodStatistics";
 import { buildDataSets, PLOT_MAXIMUM } from "./chartDataSets";
 import { getDaySpacing, PLOT_HEIGHT, PLOT_INSET } from "./chartGeometry";
 
-/** gifted-charts adds this space above the maximum value. */
-const LIBRARY_TOP_PADDING = 10;
+/** gifted-charts draws the maximum value at this distance from its top edge: 1 less than `yAxisExtraHeight`. */
+const MAXIMUM_VALUE_OFFSET = PLOT_INSET - 1;
 
 type ChartLinesProps = { days: PeriodDay[]; drops: Drop[]; width: number };
 
@@ -30,6 +30,7 @@ export const ChartLines = memo(function ChartLines({ days, drops, width }: Chart
         initialSpacing={PLOT_INSET}
         endSpacing={PLOT_INSET}
         overflowBottom={PLOT_INSET}
+        yAxisExtraHeight={PLOT_INSET}
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
@@ -41,5 +42,5 @@ export const ChartLines = memo(function ChartLines({ days, drops, width }: Chart
 });
 
 const styles = StyleSheet.create({
-  lines: { position: "absolute", top: -LIBRARY_TOP_PADDING, left: 0, right: 0, pointerEvents: "none" },
+  lines: { position: "absolute", top: -MAXIMUM_VALUE_OFFSET, left: 0, right: 0, pointerEvents: "none" },
 });

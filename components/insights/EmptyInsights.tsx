@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import ChartLine from "lucide-react-native/icons/chart-line";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
@@ -20,14 +21,15 @@ export function EmptyInsights({ period, entryCount }: EmptyInsightsProps): React
   const { syncEngine } = useJournal();
   const { progress } = useAccount();
   const isLoading = useJournalState((state) => state.status === "loading");
-  const isRestoring = useJournalState(({ metadata }) => metadata.revision === 0 && progress.activeDayCount > 0);
+  const hasNeverSynced = useJournalState(({ metadata }) => metadata.revision === 0);
+  const isRestoring = useSyncStatus((status) => !status.hasCaughtUp && progress.activeDayCount > 0);
   const canSync = useSyncStatus((status) => status.isOnline && status.failure === null);
 
   if (isLoading || (isRestoring && canSync)) {
     return <Skeleton label="Loading your insights" blockHeights={[320, 220]} />;
   }
 
-  if (isRestoring) {
+  if (isRestoring && hasNeverSynced) {
     return (
       <EmptyState
         illustration={<IconBadge icon={CloudOff} size={64} />}
@@ -40,10 +42,15 @@ export function EmptyInsights({ period, entryCount }: EmptyInsightsProps): React
 
   return (
     <EmptyState
-      illustration={<EntryCountMeter entryCount={entryCount} requiredCount={PERIODS[period].minEntryCount} />}
+      illustration={<IconBadge icon={ChartLine} size={64} />}
       title={describeEntryThreshold(period)}
       message={describeEntryCount(period, entryCount)}
-      action={<Button icon={Mic} label="Log an entry" onPress={() => router.navigate("/record")} />}
+      action={
+        <>
+          <EntryCountMeter entryCount={entryCount} requiredCount={PERIODS[period].minEntryCount} />
+          <Button icon={Mic} label="Log an entry" onPress={() => router.navigate("/record")} />
+        </>
+      }
     />
   );
 }

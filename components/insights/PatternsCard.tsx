@@ -25,7 +25,7 @@ export function PatternsCard({ patterns }: PatternsCardProps): ReactElement {
       <CardHeader title="Patterns" note={`Last ${SYNTHESIS_HISTORY_DAY_COUNT} days`} />
       {patterns.map(({ factor, text }) => (
         <Fragment key={factor}>
-          <Text variant="transcript">{text}</Text>
+          <Text variant="summary">{text}</Text>
           <Divider />
         </Fragment>
       ))}

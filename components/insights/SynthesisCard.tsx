@@ -23,7 +23,7 @@ export function SynthesisCard({ title, note, synthesis }: SynthesisCardProps): R
   return (
     <Card>
       <CardHeader title={title} note={note} />
-      <Text variant="transcript">{synthesis.summary}</Text>
+      <Text variant="summary">{synthesis.summary}</Text>
       {visibleDrops.length > 0 && (
         <View style={styles.drops}>
           {visibleDrops.map((drop) => (

@@ -8,6 +8,9 @@ import { colors, radii, spacing, type ColorName } from "../../constants/theme";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 
+/** A smaller change is within everyday variation, so it is not coloured. */
+const MIN_HIGHLIGHTED_CHANGE = 0.25;
+
 type Change = { text: string; spokenText: string; color: ColorName; icon?: LucideIcon };
 
 function describeChange(rating: RatingName, difference: number): Change {
@@ -18,11 +21,12 @@ function describeChange(rating: RatingName, difference: number): Change {
   const text = Math.abs(difference).toFixed(1);
   const isHigher = difference > 0;
   const isBetter = rating === "soreness" ? !isHigher : isHigher;
+  const highlightColor = isBetter ? "success" : "danger";
 
   return {
     text,
     spokenText: `${isHigher ? "up" : "down"} ${text}, ${isBetter ? "better" : "worse"}`,
-    color: isBetter ? "success" : "danger",
+    color: Math.abs(difference) < MIN_HIGHLIGHTED_CHANGE ? "textTertiary" : highlightColor,
     icon: isHigher ? ArrowUp : ArrowDown,
   };
 }

@@ -1,4 +1,4 @@
-export const PLOT_HEIGHT = 132;
+export const PLOT_HEIGHT = 148;
 
 /** The space between the plot's edge and its first or last day, which fits a drop's highlight. */
 export const PLOT_INSET = 12;

@@ -31,5 +31,5 @@ export function ExerciseEnding({ title, message, repeatLabel, onRepeat }: Exerci
 
 const styles = StyleSheet.create({
   ending: { flexGrow: 1, gap: spacing.sm },
-  message: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, paddingVertical: spacing.lg },
+  message: { flexGrow: 1, justifyContent: "center", gap: spacing.lg, paddingVertical: spacing.lg },
 });

@@ -9,7 +9,7 @@ import { Fade } from "./Fade";
 import { MoonIllustration } from "./MoonIllustration";
 
 /** The moon clears the horizon only once the Space is unlocked. */
-const MAX_ELEVATION = 0.75;
+const MAX_ELEVATION = 0.7;
 
 type LockedSpaceProps = { activeDayCount: number };
 
@@ -18,14 +18,14 @@ export function LockedSpace({ activeDayCount }: LockedSpaceProps): ReactElement 
 
   return (
     <Fade style={styles.content}>
-      <MoonIllustration diameter={height / 8} elevation={(MAX_ELEVATION * activeDayCount) / REQUIRED_ACTIVE_DAYS} />
+      <MoonIllustration diameter={height / 9} elevation={(MAX_ELEVATION * activeDayCount) / REQUIRED_ACTIVE_DAYS} />
       <View style={styles.text}>
         <Text role="heading" variant="learning" align="center">
           {activeDayCount} of {REQUIRED_ACTIVE_DAYS} active days
         </Text>
         <Text color="textSecondary" align="center">
-          The Space opens once you have logged on {REQUIRED_ACTIVE_DAYS} days, at your own pace. Rest and rehab days
-          count as recovery entries.
+          The Space opens at {REQUIRED_ACTIVE_DAYS}, however long that takes. Rest and rehab days count as recovery
+          entries.
         </Text>
       </View>
       <View style={styles.exercises}>
@@ -44,7 +44,7 @@ export function LockedSpace({ activeDayCount }: LockedSpaceProps): ReactElement 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: "center", justifyContent: "space-evenly", gap: spacing.lg },
-  text: { gap: spacing.sm, maxWidth: 300 },
+  text: { gap: spacing.sm, maxWidth: 270 },
   exercises: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
   exercise: { alignItems: "center", gap: spacing.xs, minWidth: 84 },
 });

@@ -35,7 +35,7 @@ export function MoonIllustration({ diameter, elevation }: MoonIllustrationProps)
                 <Stop offset={1} stopColor={colors.space} />
               </LinearGradient>
             </Defs>
-            <Circle cx={50} cy={50} r={50} fill={`url(#${moonGradientId})`} />
+            <Circle cx={50} cy={50} r={48} fill={`url(#${moonGradientId})`} />
           </Svg>
         </View>
       </View>

@@ -41,7 +41,7 @@ export function ReconnectScreen(): ReactElement {
       <Button tone="space" label="Another question" onPress={showNextPrompt} />
       <TextButton
         color="textSecondary"
-        label={isPaused ? "Let them move on" : "Stay with this one"}
+        label={isPaused ? "Keep them coming" : "Stay with this one"}
         leadingIcon={isPaused ? Play : Pause}
         onPress={() => setIsPaused(!isPaused)}
       />

@@ -25,7 +25,7 @@ export function ResetScreen(): ReactElement {
       {step.name === "end" && (
         <ExerciseEnding
           title="Take it with you."
-          message="It is gone from here. Nothing was saved."
+          message="Nothing here was saved."
           repeatLabel="Choose another"
           onRepeat={() => setStep({ name: "choose" })}
         />
