@@ -17,6 +17,7 @@ import { createBuiltInAnalyser } from "../../src/features/analysis/builtInAnalys
 import { deleteEntry } from "../../src/features/entries/deletion.ts";
 import { entryInputSchema, transcriptUpdateSchema } from "../../src/features/entries/schemas.ts";
 import { refreshActiveDay } from "../../src/features/membership/activeDays.ts";
+import { invalidateSyntheses } from "../../src/features/syntheses/invalidation.ts";
 import { buildAnalysisInput } from "../../src/worker/analysisInput.ts";
 import type { TestMember } from "./testAccounts.ts";
 
@@ -67,7 +68,11 @@ export async function seedJournal(
       .update(users)
       .set({ revision: user.revision + journal.length })
       .where(eq(users.id, userId));
-    for (const { entry } of journal) await refreshActiveDay(transaction, userId, entry.localDate);
+
+    for (const { entry } of journal) {
+      await refreshActiveDay(transaction, userId, entry.localDate);
+      await invalidateSyntheses(transaction, userId, entry.localDate);
+    }
   });
 }
 

@@ -31,13 +31,11 @@ it("lists the test accounts", async () => {
 });
 
 it("answers the browser preview's preflight request", async () => {
-  const response = await supertest(app)
-    .options("/me")
-    .set({
-      Origin: PREVIEW_ORIGIN,
-      "Access-Control-Request-Method": "PATCH",
-      "Access-Control-Request-Headers": "authorization",
-    });
+  const response = await supertest(app).options("/me").set({
+    Origin: PREVIEW_ORIGIN,
+    "Access-Control-Request-Method": "PATCH",
+    "Access-Control-Request-Headers": "authorization",
+  });
 
   expect(response.headers).toMatchObject({
     "access-control-allow-origin": "*",

@@ -43,6 +43,17 @@ it("unlocks the Space with today's entry in the 29-days account", async () => {
   expect((await fetchAccount(member)).progress.spaceUnlocked).toBe(true);
 });
 
+it("gives the longest journal a drop and a sleep pattern to show on Insights", async () => {
+  await seedDatabase(server);
+  const { client } = await signInTestAccount("space-unlocked");
+
+  const response = await client.post("/syntheses?period=month");
+
+  const { drops, patterns } = response.body.synthesis;
+  expect(drops).toContainEqual(expect.objectContaining({ metric: "performance", value: 3 }));
+  expect(patterns).toContainEqual(expect.objectContaining({ factor: expect.stringMatching(/sleep/) }));
+});
+
 it("changes nothing when it runs twice on one day", async () => {
   await seedDatabase(server);
   const initialRows = await dumpDatabase(server.database);

@@ -62,7 +62,14 @@ export async function startTestServer(overrides: Partial<AppDependencies & Worke
     await rm(audioDirectory, { recursive: true, force: true });
   });
 
-  return { ...dependencies, url: `http://127.0.0.1:${getListeningPort(httpServer)}`, databaseUrl, inbox, logLines };
+  return {
+    ...dependencies,
+    url: `http://127.0.0.1:${getListeningPort(httpServer)}`,
+    databaseUrl,
+    audioDirectory,
+    inbox,
+    logLines,
+  };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

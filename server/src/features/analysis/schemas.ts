@@ -21,5 +21,3 @@ export const insightSchema = z
     createdAt: z.iso.datetime(),
   })
   .meta({ id: "Insight" });
-
-export type Insight = z.infer<typeof insightSchema>;
