@@ -2,9 +2,10 @@ import range from "lodash/range";
 import { useState, type ReactElement } from "react";
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { INVITE_CODE_LENGTH } from "../../constants/limits";
-import { colors, radii, sizes, spacing } from "../../constants/theme";
-import { INVISIBLE_OVERLAY_STYLE } from "../ui/invisibleOverlay";
+import { colors, sizes, spacing } from "../../constants/theme";
 import { Text } from "../ui/Text";
+
+const CELL_RADIUS = 8;
 
 function normalizeCode(text: string): string {
   return text
@@ -58,7 +59,7 @@ export function InviteCodeField({ code, isInvalid, onChange, onSubmit }: InviteC
         onSubmitEditing={() => onSubmit()}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={INVISIBLE_OVERLAY_STYLE}
+        style={styles.input}
       />
     </View>
   );
@@ -73,9 +74,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     backgroundColor: colors.card,
     borderColor: colors.outline,
-    borderRadius: radii.control,
+    borderRadius: CELL_RADIUS,
     borderWidth: 1,
   },
+  // At a lower opacity, iOS would deliver no touches to the input and screen readers would skip it.
+  input: { position: "absolute", width: "100%", height: "100%", opacity: 0.011 },
   groupStart: { marginLeft: spacing.sm },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },

@@ -34,7 +34,7 @@ export function ExportSheet({ isOpen, onClose }: ExportSheetProps): ReactElement
   }, SHARE_ERROR);
 
   return (
-    <Sheet title="Take your words with you" isOpen={isOpen} onClose={onClose}>
+    <Sheet title="Export your words" isOpen={isOpen} onClose={onClose}>
       <Text color="textSecondary">
         One text file with the date, sport and transcript of every entry. Recordings are not included.
       </Text>

@@ -12,6 +12,7 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 const AVATAR_SIZE = 60;
+const NO_BREAK_SPACE = "\u00A0";
 
 export function ProfileHeader(): ReactElement {
   const { user, membership } = useAccount();
@@ -19,7 +20,7 @@ export function ProfileHeader(): ReactElement {
   const details = compact([
     user.primarySport && getSport(user.primarySport).name,
     user.level && LEVEL_LABELS[user.level],
-    membership && `Cohort ${membership.cohortNumber}`,
+    membership && `Cohort${NO_BREAK_SPACE}${membership.cohortNumber}`,
   ]);
 
   return (

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { colors, fonts } from "../../constants/theme";
 import { Button } from "./Button";
-import { INVISIBLE_OVERLAY_STYLE } from "./invisibleOverlay";
 import { SelectField } from "./SelectField";
 import { Sheet } from "./Sheet";
 
@@ -38,8 +37,8 @@ export function PickerField({ label, options, value, onChange, error }: PickerFi
     return (
       <SelectField
         {...fieldProps}
-        overlay={
-          <Picker {...pickerProps} prompt={label} style={[INVISIBLE_OVERLAY_STYLE, styles.overlay]}>
+        nativeControl={
+          <Picker {...pickerProps} prompt={label} style={styles.dialogPicker}>
             {items}
           </Picker>
         }
@@ -61,6 +60,12 @@ export function PickerField({ label, options, value, onChange, error }: PickerFi
 }
 
 const styles = StyleSheet.create({
-  overlay: { color: colors.textPrimary, backgroundColor: colors.card },
+  dialogPicker: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    color: colors.textPrimary,
+    backgroundColor: colors.card,
+  },
   wheelItem: { color: colors.textPrimary, fontFamily: fonts.regular },
 });

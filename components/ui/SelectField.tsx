@@ -14,8 +14,8 @@ type SelectFieldProps = {
   error?: string;
 } & (
   | { onPress: () => void }
-  /** An invisible native control that covers the frame and receives its touches. */
-  | { overlay: ReactNode }
+  /** Is hidden behind the frame and receives its touches. */
+  | { nativeControl: ReactNode }
 );
 
 /** Looks like a `TextField` and shows a value that is chosen from a list. */
@@ -46,9 +46,9 @@ export function SelectField({ label, placeholder, valueLabel, error, ...control 
           {frame}
         </Touchable>
       ) : (
-        <View>
+        <View style={styles.clip}>
+          {control.nativeControl}
           {frame}
-          {control.overlay}
         </View>
       )}
       <FieldError message={error} />
@@ -58,6 +58,7 @@ export function SelectField({ label, placeholder, valueLabel, error, ...control 
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  clip: { overflow: "hidden", borderRadius: radii.control },
   frame: {
     flexDirection: "row",
     alignItems: "center",
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: radii.control,
     borderWidth: 1,
+    pointerEvents: "none",
   },
   invalid: { borderColor: colors.danger },
   value: { flex: 1 },

@@ -8,6 +8,7 @@ export default function TabsLayout(): ReactElement {
       <Tabs.Screen name="journal" />
       <Tabs.Screen name="insights" />
       <Tabs.Screen name="space" />
+      <Tabs.Screen name="profile" />
     </Tabs>
   );
 }
