@@ -40,7 +40,7 @@ export default defineConfig({
     },
     {
       // Without --clear, Metro's cache keeps an earlier EXPO_PUBLIC_API_URL.
-      command: `npx expo export --clear --platform web dev && npx sirv dev/dist --single --port ${WEB_PORT}`,
+      command: `npx expo export --clear --platform web --output-dir dist dev && npx sirv dev/dist --single --port ${WEB_PORT}`,
       cwd: __dirname,
       env: { EXPO_OFFLINE: "1", EXPO_PUBLIC_API_URL: SERVER_URL },
       url: WEB_URL,
