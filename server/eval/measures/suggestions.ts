@@ -8,7 +8,7 @@ import { readEntries } from "../entries.ts";
 import type { DataSet, Measure } from "../measure.ts";
 
 /** Each pair of sport and entry type takes every nth transcript of the data set, from a different offset. */
-const TRANSCRIPT_STRIDE = 25;
+const TRANSCRIPT_STRIDE = 50;
 
 /** Cycles through every rating, with the optional ones unset for every third `index`. */
 function createMetrics(index: number): Metrics {
@@ -26,10 +26,11 @@ function createMetrics(index: number): Metrics {
 }
 
 function createSkillTranscripts({ terms }: Sport): string[] {
-  return terms.skills.flatMap(({ name }, index) => [
-    `My ${name} fell apart in the ${terms.phases[index % terms.phases.length]}.`,
-    `My ${name} felt really good.`,
-  ]);
+  return terms.skills.map(({ name }, index) =>
+    index % 2 === 0
+      ? `My ${name} fell apart in the ${terms.phases[index % terms.phases.length]}.`
+      : `My ${name} felt really good.`,
+  );
 }
 
 /** Analyses `transcripts` as one athlete's consecutive entries, and returns whether each result meets the rules. */

@@ -1,7 +1,8 @@
 import { crc32 } from "node:zlib";
 
-import { escapeRegExp, memoize, sortBy } from "lodash-es";
+import { compact, escapeRegExp, memoize, sortBy } from "lodash-es";
 
+import { RECENT_ENTRY_COUNT } from "../feedbackRules.ts";
 import { containsAnyPhrase } from "../phrases.ts";
 import type { FeedbackContext, Signal } from "./signal.ts";
 import type { TemplateGroup, Wording } from "./wording.ts";
@@ -66,27 +67,33 @@ export function listVariants(
   pastTexts: string[],
 ): string[] {
   // The hash breaks ties differently on each date while keeping the result reproducible.
-  const hashWithDate = (text: string): number => crc32(`${text}${context.localDate}${signal.evidence}${text}`);
-  const getRecency = (template: string): number => -countEntriesSinceUse(template, pastTexts);
+  const hashWithDate = (text: string): number => crc32(`${context.localDate} ${signal.evidence} ${text}`);
 
   const { modifier, competition, training } = context.sport.terms;
   const { skill, phase, bodyPart } = signal;
-  const [cue] = sortBy(skill?.cues, [getRecency, hashWithDate]);
+  const [cue] = sortBy(skill?.cues, [(text) => -countEntriesSinceUse(text, pastTexts), hashWithDate]);
+  const isCueUnused = cue !== undefined && countEntriesSinceUse(cue, pastTexts) > RECENT_ENTRY_COUNT;
   const values = { sport: modifier, competition, training, skill: skill?.name, cue, phase, bodyPart };
 
-  const candidates = getTemplateGroups(wording, signal)
-    .filter((group) => isApplicable(group, signal, context))
-    .flatMap(({ texts, keywords }) =>
-      texts.map((template) => ({
-        template,
-        specificity: Number(keywords !== undefined) + Number(SPOKEN_PLACEHOLDER.test(template)),
-      })),
-    );
+  const groups = getTemplateGroups(wording, signal).filter((group) => isApplicable(group, signal, context));
+  const variants = groups.flatMap(({ texts, keywords }) =>
+    texts.flatMap((template) => {
+      const text = fillTemplate(template, values);
+      if (text === null) return [];
 
-  return sortBy(candidates, [
-    ({ template }) => countEntriesSinceUse(template, pastTexts) < TEMPLATE_COOLDOWN_ENTRY_COUNT,
+      const specificity = compact([
+        keywords,
+        SPOKEN_PLACEHOLDER.test(template),
+        isCueUnused && text.includes(cue),
+      ]).length;
+      return { text, specificity, entriesSinceUse: countEntriesSinceUse(template, pastTexts) };
+    }),
+  );
+
+  return sortBy(variants, [
+    ({ entriesSinceUse }) => -Math.min(entriesSinceUse, TEMPLATE_COOLDOWN_ENTRY_COUNT),
     ({ specificity }) => -specificity,
-    ({ template }) => getRecency(template),
-    ({ template }) => hashWithDate(template),
-  ]).flatMap(({ template }) => fillTemplate(template, values) ?? []);
+    ({ entriesSinceUse }) => -entriesSinceUse,
+    ({ text }) => hashWithDate(text),
+  ]).map(({ text }) => text);
 }
