@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import type { Drop } from "../../api/types";
 import type { PeriodDay } from "../../utils/periodStatistics";
-import { buildDataSets, PLOT_MAXIMUM } from "./chartDataSets";
-import { getDaySpacing, PLOT_HEIGHT, PLOT_INSET } from "./chartGeometry";
+import { buildDataSets } from "./chartDataSets";
+import { getDaySpacing, MAX_PLOT_VALUE, PLOT_INSET } from "./chartGeometry";
 
 /** gifted-charts draws the maximum value at this distance from its top edge: 1 less than `yAxisExtraHeight`. */
 const MAXIMUM_VALUE_OFFSET = PLOT_INSET - 1;
@@ -23,13 +23,13 @@ export const ChartLines = memo(function ChartLines({ days, drops, width }: Chart
         dataSet={dataSets}
         interpolateMissingValues={false}
         extrapolateMissingValues={false}
-        maxValue={PLOT_MAXIMUM}
+        maxValue={MAX_PLOT_VALUE}
         width={width}
-        height={PLOT_HEIGHT}
+        height={MAX_PLOT_VALUE}
         spacing={getDaySpacing(width, days.length)}
         initialSpacing={PLOT_INSET}
         endSpacing={PLOT_INSET}
-        overflowBottom={PLOT_INSET}
+        overflowBottom={0}
         yAxisExtraHeight={PLOT_INSET}
         yAxisLabelWidth={0}
         yAxisThickness={0}

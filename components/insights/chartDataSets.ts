@@ -4,9 +4,7 @@ import { CHART_SERIES, PERIODS, type ChartSeries } from "../../constants/insight
 import { RATING_SCALES, type RatingName } from "../../constants/ratings";
 import { colors } from "../../constants/theme";
 import { getAverage, type PeriodDay } from "../../utils/periodStatistics";
-
-/** Every rating is plotted from 0 to this value, so that the 1-10 and 1-5 scales share their top and bottom. */
-export const PLOT_MAXIMUM = 100;
+import { getPlotValue } from "./chartGeometry";
 
 const DROP_RADIUS = 4.5;
 const DROP_HIGHLIGHT_RADIUS = 9;
@@ -19,7 +17,7 @@ function listPlotPoints(days: PeriodDay[], drops: Drop[], rating: RatingName): P
     const average = getAverage(entries, rating);
 
     return {
-      value: average === null ? undefined : (PLOT_MAXIMUM * (average - 1)) / (RATING_SCALES[rating].maximum - 1),
+      value: average === null ? undefined : getPlotValue(average, RATING_SCALES[rating].maximum),
       isDrop: drops.some((drop) => drop.date === date && drop.metric === rating),
     };
   });
