@@ -5,7 +5,10 @@ import { tokenizeText } from "../src/features/analysis/classifier/tokens.ts";
  * Removes case, punctuation and apostrophes, and replaces each word with probability `errorRate` by a word drawn from
  * the running text of all `entries`. The result is the same on every run.
  */
-export function addRecognitionErrors<Entry extends { transcript: string }>(entries: Entry[], errorRate: number): Entry[] {
+export function addRecognitionErrors<Entry extends { transcript: string }>(
+  entries: Entry[],
+  errorRate: number,
+): Entry[] {
   const random = seedrandom("recognition errors");
   const corpus = entries.flatMap(({ transcript }) => tokenizeText(transcript)).map(({ word }) => word);
 

@@ -15,7 +15,10 @@ function selectTopics(mentions: TopicMention[], polarity: Polarity): Topic[] {
 }
 
 /** Micro-averages over (entry, topic, polarity): a wrong polarity is both a false positive and a false negative. */
-export function scoreTopics(entries: LabelledEntry[], findMentions: (transcript: string) => TopicMention[]): TopicScores {
+export function scoreTopics(
+  entries: LabelledEntry[],
+  findMentions: (transcript: string) => TopicMention[],
+): TopicScores {
   const counts = entries.map(({ transcript, problemTopics, strengthTopics, deniedTopics }) => {
     const mentions = findMentions(transcript);
     const problems = selectTopics(mentions, "problem");

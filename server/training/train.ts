@@ -1,8 +1,16 @@
-import { extractFeatures } from "../src/features/analysis/classifier/features.ts";
 import { readTopicClauses } from "./topicClauses.ts";
-import { trainModel, writeModel } from "./trainModel.ts";
+import { trainBoundaryModel } from "./trainBoundaryModel.ts";
+import { writeModel } from "./trainModel.ts";
+import { trainSafetyModel } from "./trainSafetyModel.ts";
+import { trainTopicModel } from "./trainTopicModel.ts";
 
 const CLASSIFIER_DIRECTORY = new URL("../src/features/analysis/classifier/", import.meta.url);
 
-const examples = readTopicClauses().map(({ text, label }) => ({ features: extractFeatures(text), label }));
-writeModel(new URL("topics.model.json", CLASSIFIER_DIRECTORY), trainModel(examples));
+const clauses = readTopicClauses();
+
+writeModel(new URL("boundaries.model.json", CLASSIFIER_DIRECTORY), trainBoundaryModel(clauses));
+writeModel(new URL("topics.model.json", CLASSIFIER_DIRECTORY), trainTopicModel(clauses));
+console.log(`Trained the boundary and topic models on ${clauses.length} clauses.`);
+
+trainSafetyModel();
+console.log("Trained the safety model.");

@@ -20,6 +20,8 @@ export type LinearModel = {
   weights: number[][];
 };
 
+type FeatureRow = { documentFrequency: number; componentIndexes: number[]; weights: number[] };
+
 /** Maps a list of features to the probability of each label. */
 export type Predictor = (features: string[]) => Map<string, number>;
 
@@ -53,28 +55,39 @@ export function computeLabelProbabilities(componentScores: ArrayLike<number>, la
   return exponentials.map((exponential) => exponential / total);
 }
 
+function addWeights(scores: Float64Array, { componentIndexes, weights }: FeatureRow, factor: number): void {
+  for (let index = 0; index < weights.length; index++) {
+    const componentIndex = componentIndexes[index] ?? 0;
+    scores[componentIndex] = (scores[componentIndex] ?? 0) + factor * (weights[index] ?? 0);
+  }
+}
+
 export function createPredictor(model: LinearModel): Predictor {
   const labelComponents = indexLabelComponents(model.labels, model.components);
-  const featureIndexes = new Map(model.features.map((feature, index) => [feature, index]));
+  const biases = Float64Array.from(model.biases, (bias) => bias / WEIGHT_SCALE);
+  const scores = new Float64Array(biases.length);
+  const rowsByFeature = new Map(
+    model.features.map((feature, index): [string, FeatureRow] => [
+      feature,
+      {
+        documentFrequency: model.documentFrequencies[index] ?? 0,
+        componentIndexes: model.componentIndexes[index] ?? [],
+        weights: model.weights[index] ?? [],
+      },
+    ]),
+  );
 
   return (features) => {
-    const indexes = uniq(features)
-      .map((feature) => featureIndexes.get(feature))
-      .filter((index) => index !== undefined);
-    const frequencies = indexes.map((index) => model.documentFrequencies[index] ?? 0);
+    const rows = uniq(features.map((feature) => rowsByFeature.get(feature)).filter((row) => row !== undefined));
+    const frequencies = rows.map((row) => row.documentFrequency);
     const values = computeFeatureValues(frequencies, model.exampleCount);
 
-    const scores = [...model.biases];
-    indexes.forEach((featureIndex, position) => {
-      const value = values[position] ?? 0;
-      const weights = model.weights[featureIndex] ?? [];
-      model.componentIndexes[featureIndex]?.forEach((componentIndex, weightIndex) => {
-        scores[componentIndex] = (scores[componentIndex] ?? 0) + value * (weights[weightIndex] ?? 0);
-      });
-    });
+    scores.set(biases);
+    rows.forEach((row, index) => addWeights(scores, row, (values[index] ?? 0) / WEIGHT_SCALE));
 
-    const componentScores = scores.map((score) => score / WEIGHT_SCALE);
-    const probabilities = computeLabelProbabilities(componentScores, labelComponents);
-    return new Map(model.labels.map((label, index) => [label, probabilities[index] ?? 0]));
+    const probabilities = computeLabelProbabilities(scores, labelComponents);
+    const probabilitiesByLabel = new Map<string, number>();
+    model.labels.forEach((label, index) => probabilitiesByLabel.set(label, probabilities[index] ?? 0));
+    return probabilitiesByLabel;
   };
 }
