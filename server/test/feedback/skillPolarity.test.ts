@@ -20,7 +20,7 @@ describe("getSkillPolarity", () => {
   });
 
   it("uses the classifier for a clause with no evaluative word", () => {
-    vi.mocked(findTopics).mockReturnValue([{ topic: "technique", polarity: "problem" }]);
+    vi.mocked(findTopics).mockReturnValue([{ topic: "technique", polarity: "problem", score: 0.9 }]);
 
     expect(getSkillPolarity("my serve kept hitting the net")).toBe("problem");
   });

@@ -52,6 +52,15 @@ describe("suggestions from words", () => {
     expect(first).not.toBe(second);
   });
 
+  it("gives one suggestion on a skill that two topics name", async () => {
+    const { suggestions } = await analyseWithTopics([
+      SERVE_PROBLEM,
+      createProblem("nerves", "my second serve scares me"),
+    ]);
+
+    expect(suggestions.filter(({ text }) => text.includes("second serve"))).toHaveLength(1);
+  });
+
   it("leaves fillers out of a quote", async () => {
     const analysis = await analyseWithTopics([createProblem("nerves", "um so i was nervous and the")]);
 

@@ -2,7 +2,7 @@ import { maxBy, sortBy } from "lodash-es";
 
 import type { EntryType } from "../entries/types.ts";
 import type { Analyser, AnalysisInput } from "./analyser.ts";
-import { extractQuote, formatQuoteEvidence } from "./evidence.ts";
+import { parseQuoteEvidence, formatQuoteEvidence } from "./evidence.ts";
 import { assessSafety } from "./safety/assessSafety.ts";
 import type { TopicMention } from "./topics.ts";
 import safetyMessages from "./wording/safetyMessages.json" with { type: "json" };
@@ -80,7 +80,7 @@ export async function buildInsight(
       learning: analysis.learning,
       suggestions: analysis.suggestions.map(({ text }) => text),
       suggestionEvidence: analysis.suggestions.map(({ evidence }) => {
-        const quote = extractQuote(evidence);
+        const quote = parseQuoteEvidence(evidence);
         return quote === null ? evidence : formatQuoteEvidence(restrictQuoteToSegment(quote, segments));
       }),
       topics: analysis.topics.map((topic) => ({ ...topic, quote: restrictQuoteToSegment(topic.quote, segments) })),

@@ -42,6 +42,6 @@ export function formatQuoteEvidence(quote: string): string {
 }
 
 /** Returns the quoted words of `evidence`, or null when it cites a rating. */
-export function extractQuote(evidence: string): string | null {
+export function parseQuoteEvidence(evidence: string): string | null {
   return /“(.*)”/s.exec(evidence)?.[1] ?? null;
 }

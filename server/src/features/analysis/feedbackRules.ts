@@ -2,7 +2,7 @@ import { uniqBy } from "lodash-es";
 
 import type { Sport } from "../sports/types.ts";
 import type { Analysis, AnalysisInput } from "./analyser.ts";
-import { extractQuote } from "./evidence.ts";
+import { parseQuoteEvidence } from "./evidence.ts";
 import { containsAnyPhrase } from "./phrases.ts";
 import prohibitedPhrases from "./wording/prohibitedPhrases.json" with { type: "json" };
 
@@ -34,7 +34,7 @@ export function findRuleViolations(
 ): string[] {
   const texts = suggestions.map(({ text }) => text);
   const quotes = [
-    ...suggestions.flatMap(({ evidence }) => extractQuote(evidence) ?? []),
+    ...suggestions.flatMap(({ evidence }) => parseQuoteEvidence(evidence) ?? []),
     ...topics.map(({ quote }) => quote),
   ];
 

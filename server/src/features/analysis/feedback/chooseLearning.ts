@@ -13,11 +13,12 @@ const MIN_RECURRENCE_COUNT = 3;
 /** Matches a combination such as "a strong day of tennis on a day you ate well". */
 const REPEATED_DAY = /day\b.*day\b/;
 
+/** In a recovery entry these refer to an earlier day, so its learning leaves them out. */
+const EXECUTION_SUBJECTS: Subject[] = ["technique", "tactics", "pacing"];
+
 /** Subjects that describe how the athlete performed, and so can be set against a circumstance such as sleep. */
 const OUTCOME_SUBJECTS: Subject[] = [
-  "technique",
-  "tactics",
-  "pacing",
+  ...EXECUTION_SUBJECTS,
   "focus",
   "nerves",
   "confidence",
@@ -83,18 +84,20 @@ function planLearnings(signals: Signal[], context: FeedbackContext): (LearningPl
 
   const recurrence = planRecurrence(lead, context);
   const contrast = planPair(sentences.contrast, problem, strength);
+  const twoStrengths = planPair(sentences.twoStrengths, strength, secondStrength);
   const takeaway = { templates: sentences.takeaway, first: lead, second: { signal: lead, wording: TAKEAWAYS } };
 
   // Setting pain against a strength would read as approval of training through it.
   if (isHealthProblem(lead)) return [recurrence, takeaway];
   if (isLoss(lead)) return [contrast, takeaway];
+  if (lead.subject === "result") return [twoStrengths, contrast, takeaway];
 
   return [
     recurrence,
     planCircumstance(signals),
     contrast,
     planPair(sentences.twoProblems, problem, secondProblem),
-    planPair(sentences.twoStrengths, strength, secondStrength),
+    twoStrengths,
     takeaway,
   ];
 }
@@ -113,7 +116,10 @@ function renderPlan({ templates, first, second, values }: LearningPlan, context:
 
 /** `signals` must be ranked. A learning states what occurred together, never that one thing caused another. */
 export function chooseLearning(signals: Signal[], context: FeedbackContext): string {
-  const notableSignals = signals.filter(({ weight }) => weight >= NOTABLE_WEIGHT);
+  const notableSignals = signals.filter(
+    ({ weight, subject }) =>
+      weight >= NOTABLE_WEIGHT && !(context.type === "recovery" && EXECUTION_SUBJECTS.includes(subject)),
+  );
   const candidates = planLearnings(notableSignals, context).flatMap((plan) => (plan ? renderPlan(plan, context) : []));
 
   const [learning] = sortBy(candidates, [

@@ -47,6 +47,11 @@ function createCandidate(signal: Signal, earlierCandidates: Candidate[], context
   return { ...signal, text, isRepeat: unusedText === undefined, entriesSinceSubject };
 }
 
+/** An evaluated skill gets one suggestion. Apart from that, so does each clause or rating. */
+function getDeduplicationKey({ polarity, skill, text, evidence }: Candidate): string {
+  return polarity !== "neutral" && skill && text.includes(`your ${skill.name}`) ? skill.name : evidence;
+}
+
 /** Takes the first `limit` candidates. The last position goes to a strength when they would include none. */
 function takeWithStrength(candidates: Candidate[], limit: number): Candidate[] {
   const strength = candidates.find(({ polarity }) => polarity === "strength");
@@ -55,7 +60,7 @@ function takeWithStrength(candidates: Candidate[], limit: number): Candidate[] {
   return uniq([...candidates.slice(0, limit - 1), strength, ...candidates]).slice(0, limit);
 }
 
-/** `signals` must be ranked. Each suggestion answers one signal and has its own evidence. */
+/** `signals` must be ranked. Each suggestion answers one signal. */
 export function chooseSuggestions(signals: Signal[], context: FeedbackContext): Suggestion[] {
   const candidates: Candidate[] = [];
   for (const signal of [...signals, ...createDefaultSignals(context)]) {
@@ -65,7 +70,7 @@ export function chooseSuggestions(signals: Signal[], context: FeedbackContext): 
 
   const eligibleCandidates = candidates.filter((candidate) => !candidate.isRepeat || isPain(candidate));
   const [notableCandidates, minorCandidates] = partition(
-    uniqBy(eligibleCandidates, "evidence"),
+    uniqBy(eligibleCandidates, getDeduplicationKey),
     ({ weight }) => weight >= NOTABLE_WEIGHT,
   );
 

@@ -3,6 +3,9 @@ import { containsAnyPhrase } from "../phrases.ts";
 import evaluations from "../wording/evaluations.json" with { type: "json" };
 import type { Signal } from "./signal.ts";
 
+/** Above the classifier's own threshold, because a clause has no context here and "neutral" is a safe answer. */
+const MIN_CLAUSE_SCORE = 0.6;
+
 /**
  * Returns the athlete's evaluation of the skill named in `clause`. An unambiguous evaluative word takes precedence
  * over the classifier, whose training data has few examples of any one sport's terms.
@@ -13,7 +16,8 @@ export function getSkillPolarity(clause: string): Signal["polarity"] {
   const isPositive = containsAnyPhrase(clause, evaluations.positive);
   const isNegative = containsAnyPhrase(clause, evaluations.negative);
   if (isPositive === isNegative) {
-    return findTopics(clause).find(({ topic }) => topic === "technique")?.polarity ?? "neutral";
+    const mention = findTopics(clause).find(({ topic, score }) => topic === "technique" && score >= MIN_CLAUSE_SCORE);
+    return mention?.polarity ?? "neutral";
   }
 
   if (containsAnyPhrase(clause, evaluations.negations)) return isPositive ? "problem" : "neutral";

@@ -3,11 +3,11 @@ import { uniqBy } from "lodash-es";
 import type { SportTerms } from "../../sports/types.ts";
 import type { AnalysisInput } from "../analyser.ts";
 import { splitClauses } from "../classifier/clauses.ts";
+import { extractQuote } from "../classifier/quotes.ts";
 import { formatQuoteEvidence } from "../evidence.ts";
 import { findResult } from "./findResult.ts";
 import type { ScoredMention } from "./healthMentions.ts";
 import { findBodyPart, findPhase, findSkill } from "./namedTerms.ts";
-import { trimQuote } from "./quotes.ts";
 import type { Signal } from "./signal.ts";
 import { getSkillPolarity } from "./skillPolarity.ts";
 
@@ -19,7 +19,7 @@ const NAMED_SKILL_BONUS = 0.5;
 type SignalSource = Pick<Signal, "subject" | "polarity" | "weight"> & { clause: string };
 
 function createSpokenSignal({ subject, polarity, weight, clause }: SignalSource, terms: SportTerms): Signal {
-  const quote = trimQuote(clause);
+  const quote = extractQuote(clause);
   const skill = findSkill(quote, terms);
 
   return {
@@ -50,7 +50,7 @@ function findSkillSources(clauses: string[], terms: SportTerms): SignalSource[] 
 function findResultSources(clauses: string[], terms: SportTerms): SignalSource[] {
   return clauses
     .flatMap((clause): SignalSource[] => {
-      const polarity = findResult(trimQuote(clause), terms);
+      const polarity = findResult(extractQuote(clause), terms);
       return polarity ? [{ subject: "result", polarity, weight: RESULT_WEIGHT, clause }] : [];
     })
     .slice(-1);
@@ -74,5 +74,5 @@ export function collectSpokenSignals(
     ...(type === "competition" ? findResultSources(clauses, terms) : []),
   ];
 
-  return sources.map((source) => createSpokenSignal(source, terms));
+  return sources.map((source) => createSpokenSignal(source, terms)).filter(({ quote }) => quote !== "");
 }

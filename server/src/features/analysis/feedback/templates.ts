@@ -76,13 +76,14 @@ export function listVariants(
   const values = { sport: modifier, competition, training, skill: skill?.name, cue, phase, bodyPart };
 
   const groups = getTemplateGroups(wording, signal).filter((group) => isApplicable(group, signal, context));
-  const variants = groups.flatMap(({ texts, keywords }) =>
+  const variants = groups.flatMap(({ texts, keywords, readiness }) =>
     texts.flatMap((template) => {
       const text = fillTemplate(template, values);
       if (text === null) return [];
 
       const specificity = compact([
         keywords,
+        readiness?.includes("active") === false,
         SPOKEN_PLACEHOLDER.test(template),
         isCueUnused && text.includes(cue),
       ]).length;

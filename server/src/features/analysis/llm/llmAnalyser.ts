@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import type { Analyser, Analysis, AnalysisInput } from "../analyser.ts";
 import { formatQuoteEvidence, formatRatingEvidence } from "../evidence.ts";
-import { formatQuoteAsSummary } from "../feedback/quotes.ts";
+import { formatQuoteAsSummary } from "../feedback/buildSummary.ts";
 import { isHealthProblem } from "../feedback/signal.ts";
 import { findRuleViolations, RECENT_ENTRY_COUNT } from "../feedbackRules.ts";
 import { buildMessages } from "./prompt.ts";
