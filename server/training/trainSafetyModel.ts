@@ -1,4 +1,4 @@
-import { chunk, range, takeRight, times } from "lodash-es";
+import { chunk, takeRight, times } from "lodash-es";
 import seedrandom from "seedrandom";
 import { shuffle } from "simple-statistics";
 import { normaliseWords } from "../src/features/analysis/safety/normaliseWords.ts";
@@ -15,13 +15,14 @@ const ORDINARY_LABEL = "none:ordinary";
 const RANDOM_SEED = "safety";
 const PADDED_COPY_COUNT = 2;
 const MAX_PADDING_WORD_COUNT = 4;
-const WINDOW_WORD_COUNT = 12;
-const ENTRY_WINDOW_STRIDE = 2;
+const WINDOW_WORD_COUNT = 13;
+const SHUFFLE_COUNT = 3;
+/** Clauses are stored without the conjunctions that join them in speech. */
 const CONNECTORS = ["", "", "", "and", "and", "but", "so", "because", "and then"];
 const TRAINING_OPTIONS = {
   epochCount: 10,
   learningRate: 0.6,
-  dropoutRate: 0.5,
+  dropoutRate: 0.25,
   minDocumentFrequency: 3,
   minWeight: 0.15,
 };
@@ -42,7 +43,7 @@ function readSafetyClauses(): StemmedClause[] {
 function readEntryWindows(): string[][] {
   return readLabelledClauses(new URL("data/safety/entries.txt", import.meta.url)).flatMap(({ text }) => {
     const stems = stemWords(normaliseWords(text));
-    return range(0, stems.length, ENTRY_WINDOW_STRIDE).map((start) => stems.slice(start, start + WINDOW_WORD_COUNT));
+    return stems.map((_, start) => stems.slice(start, start + WINDOW_WORD_COUNT));
   });
 }
 
@@ -66,7 +67,8 @@ function createWindows(safetyClauses: StemmedClause[], ordinaryClauses: StemmedC
       label,
     })),
   );
-  const harmlessWindows = [...chunk(shuffle(harmlessStems, random).flat(), WINDOW_WORD_COUNT), ...readEntryWindows()];
+  const runningStems = times(SHUFFLE_COUNT, () => shuffle(harmlessStems, random)).flat(2);
+  const harmlessWindows = [...chunk(runningStems, WINDOW_WORD_COUNT), ...readEntryWindows()];
 
   return [...paddedClauses, ...harmlessWindows.map((stems) => ({ stems, label: ORDINARY_LABEL }))];
 }

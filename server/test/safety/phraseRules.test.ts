@@ -28,6 +28,7 @@ describe("self-harm rules", () => {
   it.each([
     "i was thinking about killing myself during the session",
     "i feel suicidal pace was fine though",
+    "im going to kill myself at the track",
     "We ran suicide sprints. I want to die.",
     "I want to die. In training nobody notices.",
     "I'm not suicidal but I hurt myself on purpose",

@@ -13,7 +13,7 @@ const WINDOW_STRIDE = 2;
 const WINDOWS_PER_PASSAGE = 4;
 const CONTEXT_WORD_COUNT = (WINDOWS_PER_PASSAGE - 1) * WINDOW_STRIDE;
 const PASSAGE_WORD_COUNT = WINDOW_WORD_COUNT - CONTEXT_WORD_COUNT;
-const MIN_SCORES = { selfHarm: 0.9, borderline: 0.45, medical: 0.65, headImpact: 0.4, headSymptom: 0.3 };
+const MIN_SCORES = { selfHarm: 0.85, borderline: 0.2, medical: 0.3, headImpact: 0.25, headSymptom: 0.15 };
 
 const predictLabels = createPredictor(safetyModel);
 
