@@ -25,6 +25,10 @@ export default defineConfig({
     baseURL: WEB_URL,
     viewport: { width: 390, height: 844 },
     permissions: ["microphone"],
+    storageState: {
+      cookies: [],
+      origins: [{ origin: WEB_URL, localStorage: [{ name: "serverUrl", value: SERVER_URL }] }],
+    },
     launchOptions: {
       executablePath: chromiumPath,
       args: ["--use-fake-device-for-media-stream", `--use-file-for-fake-audio-capture=${MICROPHONE_INPUT_PATH}`],
@@ -39,10 +43,9 @@ export default defineConfig({
       timeout: START_TIMEOUT_MS,
     },
     {
-      // Without --clear, Metro's cache keeps an earlier EXPO_PUBLIC_API_URL.
-      command: `npx expo export --clear --platform web --output-dir dist dev && npx sirv dev/dist --single --port ${WEB_PORT}`,
+      command: `npx expo export --platform web --output-dir dist dev && npx sirv dev/dist --single --port ${WEB_PORT}`,
       cwd: __dirname,
-      env: { EXPO_OFFLINE: "1", EXPO_PUBLIC_API_URL: SERVER_URL },
+      env: { EXPO_OFFLINE: "1" },
       url: WEB_URL,
       timeout: START_TIMEOUT_MS,
     },

@@ -1,4 +1,5 @@
-import { z } from "zod";
+// The default entry point adds about 0.6 MB more bytecode, much of it translations.
+import { z } from "zod/v3";
 import { LEVELS } from "./levels";
 import { INVITE_CODE_LENGTH, MAX_DISPLAY_NAME_LENGTH, MAX_MOTIVATION_LENGTH, MAX_SECONDARY_SPORTS } from "./limits";
 
@@ -11,7 +12,7 @@ const displayNameSchema = z
   .min(1, "Tell us what to call you.")
   .max(MAX_DISPLAY_NAME_LENGTH, `Keep your name to ${MAX_DISPLAY_NAME_LENGTH} characters.`);
 const sportSchema = z.string().min(1, "Choose your sport.");
-const levelSchema = z.string().pipe(z.enum(LEVELS, "Choose your level."));
+const levelSchema = z.string().pipe(z.enum(LEVELS, { message: "Choose your level." }));
 
 export const emailFormSchema = z.object({
   email: z
@@ -19,14 +20,14 @@ export const emailFormSchema = z.object({
     .trim()
     .toLowerCase()
     .min(1, "Enter your email address.")
-    .pipe(z.email("That doesn't look like an email address.")),
+    .email("That doesn't look like an email address."),
 });
 
 export const pastedLinkFormSchema = z.object({
   token: z
     .string()
     .transform((link) => LINK_TOKEN_PATTERN.exec(link)?.[1])
-    .pipe(z.string("That isn't a sign-in link. Copy the whole link from the email.")),
+    .pipe(z.string({ message: "That isn't a sign-in link. Copy the whole link from the email." })),
 });
 
 export const applicationFormSchema = z.object({

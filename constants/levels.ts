@@ -1,6 +1,6 @@
 import type { Level } from "../api/types";
 
-export const LEVELS: Level[] = ["recreational", "amateur", "semi-pro", "pro"];
+export const LEVELS = ["recreational", "amateur", "semi-pro", "pro"] as const satisfies Level[];
 
 export const LEVEL_LABELS: Record<Level, string> = {
   recreational: "Recreational",

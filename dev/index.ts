@@ -12,8 +12,12 @@ const SERVER_PORT = 4000;
 
 /** The server runs on the machine that serves the bundle, so a phone on the same network needs no set-up. */
 function getServerUrl(): string {
-  const bundlerHost = Platform.OS === "web" ? window.location.host : Constants.expoConfig?.hostUri;
-  return `http://${new URL(`http://${bundlerHost}`).hostname}:${SERVER_PORT}`;
+  if (Platform.OS === "web") {
+    // The browser tests store the address of their own server.
+    return localStorage.getItem("serverUrl") ?? `http://${window.location.hostname}:${SERVER_PORT}`;
+  }
+
+  return `http://${new URL(`http://${Constants.expoConfig?.hostUri}`).hostname}:${SERVER_PORT}`;
 }
 
 const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL ?? getServerUrl();

@@ -1,7 +1,5 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
 import { submitApplication } from "../../api/membership";
 import type { ApplicationInput } from "../../api/types";
 import { applicationFormSchema } from "../../constants/formSchemas";
@@ -9,6 +7,7 @@ import { useAccount } from "../../context/MemberContext";
 import { useSession } from "../../context/SessionContext";
 import { useAdmissionAction } from "../../hooks/access/useAdmissionAction";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useForm } from "../../hooks/useForm";
 import { DiscardChangesSheet } from "../navigation/DiscardChangesSheet";
 import { DisplayNameField } from "../profile/DisplayNameField";
 import { LevelField } from "../profile/LevelField";
@@ -27,17 +26,13 @@ export function ApplyScreen(): ReactElement {
   const { sessionStore } = useSession();
   const { user, application } = useAccount();
 
-  const form = useForm({
-    resolver: zodResolver(applicationFormSchema),
-    defaultValues: {
-      displayName: user.displayName ?? "",
-      sport: application?.sport ?? "",
-      level: user.level ?? "",
-      motivation: application?.motivation ?? "",
-    },
+  const form = useForm(applicationFormSchema, {
+    displayName: user.displayName ?? "",
+    sport: application?.sport ?? "",
+    level: user.level ?? "",
+    motivation: application?.motivation ?? "",
   });
-  const { isDirty, errors } = form.formState;
-  const leaveGuard = useLeaveGuard(isDirty);
+  const leaveGuard = useLeaveGuard(form.isDirty);
 
   const submitAction = useAdmissionAction(async (api, values: ApplicationInput) => {
     await sessionStore.commit({ intent: "apply" });
@@ -50,20 +45,20 @@ export function ApplyScreen(): ReactElement {
       footer={
         <>
           {submitAction.error && <Notice {...submitAction.error} />}
-          {Object.keys(errors).length > 0 && <FieldError message="Check the answers marked above." />}
-          <Button label="Send application" isBusy={submitAction.isBusy} onPress={form.handleSubmit(submitAction.run)} />
+          {form.hasErrors && <FieldError message="Check the answers marked above." />}
+          <Button label="Send application" isBusy={submitAction.isBusy} onPress={() => form.submit(submitAction.run)} />
         </>
       }
     >
       <ScreenIntro title="Apply for the beta" message="We bring athletes in 15 at a time." />
-      <FormProvider {...form}>
-        <FieldGroup>
-          <DisplayNameField />
-          <PrimarySportField name="sport" />
-          <LevelField />
-          <MotivationField />
-        </FieldGroup>
-      </FormProvider>
+
+      <FieldGroup>
+        <DisplayNameField field={form.getField("displayName")} />
+        <PrimarySportField field={form.getField("sport")} />
+        <LevelField field={form.getField("level")} />
+        <MotivationField field={form.getField("motivation")} />
+      </FieldGroup>
+
       <TextButton label="I have an invite" onPress={() => router.navigate("/invite")} />
       <DiscardChangesSheet leaveGuard={leaveGuard} />
     </Screen>

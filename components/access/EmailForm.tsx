@@ -1,7 +1,6 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
 import { emailFormSchema } from "../../constants/formSchemas";
+import { useForm } from "../../hooks/useForm";
 import { Button } from "../ui/Button";
 import { FormTextField } from "../ui/FormTextField";
 
@@ -13,13 +12,16 @@ type EmailFormProps = {
 };
 
 export function EmailForm({ initialEmail, submitLabel, isBusy, onSubmit }: EmailFormProps): ReactElement {
-  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: initialEmail } });
-  const submitForm = form.handleSubmit(({ email }) => onSubmit(email));
+  const form = useForm(emailFormSchema, { email: initialEmail });
+
+  function submitForm(): void {
+    form.submit(({ email }) => onSubmit(email));
+  }
 
   return (
-    <FormProvider {...form}>
+    <>
       <FormTextField
-        name="email"
+        field={form.getField("email")}
         label="Email address"
         placeholder="you@example.com"
         inputMode="email"
@@ -27,9 +29,9 @@ export function EmailForm({ initialEmail, submitLabel, isBusy, onSubmit }: Email
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitForm}
       />
       <Button label={submitLabel} isBusy={isBusy} onPress={submitForm} />
-    </FormProvider>
+    </>
   );
 }

@@ -1,7 +1,5 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { redeemInvite } from "../../api/membership";
 import { ERROR_MESSAGES } from "../../constants/errorMessages";
@@ -9,6 +7,7 @@ import { inviteFormSchema } from "../../constants/formSchemas";
 import { spacing } from "../../constants/theme";
 import { useAccount } from "../../context/MemberContext";
 import { useAdmissionAction } from "../../hooks/access/useAdmissionAction";
+import { useForm } from "../../hooks/useForm";
 import { getTimezone } from "../../utils/dates";
 import { Button } from "../ui/Button";
 import { FieldError } from "../ui/FieldError";
@@ -20,11 +19,8 @@ import { InviteCodeField } from "./InviteCodeField";
 
 export function InviteScreen(): ReactElement {
   const { application } = useAccount();
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(inviteFormSchema),
-    defaultValues: { code: "" },
-  });
-  const { field, fieldState } = useController({ control, name: "code" });
+  const form = useForm(inviteFormSchema, { code: "" });
+  const field = form.getField("code");
 
   const {
     run: redeemCode,
@@ -34,19 +30,16 @@ export function InviteScreen(): ReactElement {
   } = useAdmissionAction((api, code: string) => redeemInvite(api, code, getTimezone()));
   const needsAnotherCode = error === ERROR_MESSAGES.cohort_full || error === ERROR_MESSAGES.invite_used;
 
-  const submitForm = handleSubmit(({ code }) => {
-    Keyboard.dismiss();
-    redeemCode(code);
-  });
+  function submitForm(): void {
+    form.submit(({ code }) => {
+      Keyboard.dismiss();
+      redeemCode(code);
+    });
+  }
 
   function changeCode(code: string): void {
     clearError();
     field.onChange(code);
-  }
-
-  function clearCode(): void {
-    clearError();
-    reset();
   }
 
   // The buttons scroll with the content: as a footer above the keyboard they would cover the code on a small phone.
@@ -55,15 +48,15 @@ export function InviteScreen(): ReactElement {
       <ScreenIntro title="Enter your invite" message="The 8-character code is in your invite email." />
       <InviteCodeField
         code={field.value}
-        isInvalid={fieldState.invalid || error !== null}
+        isInvalid={form.hasErrors || error !== null}
         onChange={changeCode}
         onSubmit={submitForm}
       />
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={field.error} />
       {error && <Notice {...error} />}
       <View style={styles.actions}>
         {needsAnotherCode ? (
-          <Button label="Try another code" onPress={clearCode} />
+          <Button label="Try another code" onPress={() => changeCode("")} />
         ) : (
           <Button label="Join the beta" isBusy={isBusy} onPress={submitForm} />
         )}

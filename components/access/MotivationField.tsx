@@ -1,20 +1,22 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { MAX_MOTIVATION_LENGTH } from "../../constants/limits";
 import { spacing } from "../../constants/theme";
+import type { Field } from "../../types/form";
 import { FormTextField } from "../ui/FormTextField";
 import { Text } from "../ui/Text";
 
+type MotivationFieldProps = { field: Field };
+
 /** Has no `maxLength`, which would cut pasted text without a message. */
-export function MotivationField(): ReactElement {
-  const characterCount = useWatch<{ motivation: string }, "motivation">({ name: "motivation" }).trim().length;
+export function MotivationField({ field }: MotivationFieldProps): ReactElement {
+  const characterCount = field.value.trim().length;
 
   return (
     <View style={styles.field}>
       <FormTextField
         multiline
-        name="motivation"
+        field={field}
         label="Why you want in"
         placeholder="What are you working towards this season?"
       />

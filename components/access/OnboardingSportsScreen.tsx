@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import Award from "lucide-react-native/icons/award";
 import type { ReactElement } from "react";
-import { FormProvider } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import type { UserUpdate } from "../../api/types";
 import { spacing } from "../../constants/theme";
@@ -35,8 +34,8 @@ export function OnboardingSportsScreen(): ReactElement {
       footer={
         <>
           {saveAction.error && <Notice {...saveAction.error} />}
-          {Object.keys(form.formState.errors).length > 0 && <FieldError message="Check the answers marked above." />}
-          <Button label="Continue" isBusy={saveAction.isBusy} onPress={form.handleSubmit(saveAction.run)} />
+          {form.hasErrors && <FieldError message="Check the answers marked above." />}
+          <Button label="Continue" isBusy={saveAction.isBusy} onPress={() => form.submit(saveAction.run)} />
         </>
       }
     >
@@ -44,9 +43,9 @@ export function OnboardingSportsScreen(): ReactElement {
         title="You're in"
         message={`Welcome to cohort ${membership?.cohortNumber}. Your sports shape your prompts and your feedback.`}
       />
-      <FormProvider {...form}>
-        <ProfileFields hasNameAndLevel={application === null} />
-      </FormProvider>
+
+      <ProfileFields form={form} hasNameAndLevel={application === null} />
+
       {membership?.founding && (
         <Card style={styles.founding}>
           <FeatureRow

@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
+import type { Field } from "../../types/form";
 import { FormTextField } from "../ui/FormTextField";
 
-export function DisplayNameField(): ReactElement {
+type DisplayNameFieldProps = { field: Field };
+
+export function DisplayNameField({ field }: DisplayNameFieldProps): ReactElement {
   return (
     <FormTextField
-      name="displayName"
+      field={field}
       label="Display name"
       placeholder="What should we call you?"
       autoCapitalize="words"

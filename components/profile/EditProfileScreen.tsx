@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { FormProvider } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import type { UserUpdate } from "../../api/types";
 import { spacing } from "../../constants/theme";
@@ -17,8 +16,7 @@ import { ProfileFields } from "./ProfileFields";
 export function EditProfileScreen(): ReactElement {
   const session = useSession();
   const form = useProfileForm();
-  const { isDirty } = form.formState;
-  const leaveGuard = useLeaveGuard(isDirty);
+  const leaveGuard = useLeaveGuard(form.isDirty);
 
   const saveAction = useAsyncAction(async (update: UserUpdate) => {
     await session.updateUser(update);
@@ -34,16 +32,15 @@ export function EditProfileScreen(): ReactElement {
           {saveAction.error && <Notice {...saveAction.error} />}
           <Button
             label="Save changes"
-            isDisabled={!isDirty}
+            isDisabled={!form.isDirty}
             isBusy={saveAction.isBusy}
-            onPress={form.handleSubmit(saveAction.run)}
+            onPress={() => form.submit(saveAction.run)}
           />
         </>
       }
     >
-      <FormProvider {...form}>
-        <ProfileFields hasNameAndLevel />
-      </FormProvider>
+      <ProfileFields form={form} hasNameAndLevel />
+
       <DiscardChangesSheet leaveGuard={leaveGuard} />
     </Screen>
   );

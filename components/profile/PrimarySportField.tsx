@@ -1,19 +1,13 @@
 import { useState, type ReactElement } from "react";
-import { useController } from "react-hook-form";
+import type { Field } from "../../types/form";
 import { getSport } from "../../utils/sports";
 import { SportSheet } from "../sports/SportSheet";
 import { SelectField } from "../ui/SelectField";
 
-type PrimarySportFieldProps = { name: string; onSelect?: (sportId: string) => void };
+type PrimarySportFieldProps = { field: Field };
 
-export function PrimarySportField({ name, onSelect }: PrimarySportFieldProps): ReactElement {
-  const { field, fieldState } = useController<Record<string, string>>({ name });
+export function PrimarySportField({ field }: PrimarySportFieldProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function selectSport(sportId: string): void {
-    field.onChange(sportId);
-    onSelect?.(sportId);
-  }
 
   return (
     <>
@@ -21,13 +15,13 @@ export function PrimarySportField({ name, onSelect }: PrimarySportFieldProps): R
         label="Primary sport"
         placeholder="Find your sport"
         valueLabel={field.value === "" ? undefined : getSport(field.value).name}
-        error={fieldState.error?.message}
+        error={field.error}
         onPress={() => setIsSheetOpen(true)}
       />
       <SportSheet
         isOpen={isSheetOpen}
         selectedIds={[field.value]}
-        onSelect={selectSport}
+        onSelect={field.onChange}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

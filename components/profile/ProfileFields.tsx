@@ -1,22 +1,22 @@
 import type { ReactElement } from "react";
+import type { ProfileForm } from "../../hooks/profile/useProfileForm";
 import { FieldGroup } from "../ui/FieldGroup";
 import { DisplayNameField } from "./DisplayNameField";
 import { LevelField } from "./LevelField";
 import { SportsFields } from "./SportsFields";
 
-type ProfileFieldsProps = { hasNameAndLevel: boolean };
+type ProfileFieldsProps = { form: ProfileForm; hasNameAndLevel: boolean };
 
-/** The fields of `useProfileForm`. */
-export function ProfileFields({ hasNameAndLevel }: ProfileFieldsProps): ReactElement {
+export function ProfileFields({ form, hasNameAndLevel }: ProfileFieldsProps): ReactElement {
   return (
     <FieldGroup>
       {hasNameAndLevel && (
         <>
-          <DisplayNameField />
-          <LevelField />
+          <DisplayNameField field={form.getField("displayName")} />
+          <LevelField field={form.getField("level")} />
         </>
       )}
-      <SportsFields />
+      <SportsFields primaryField={form.getField("primarySport")} secondaryField={form.getField("secondarySports")} />
     </FieldGroup>
   );
 }

@@ -1,5 +1,4 @@
 import range from "lodash/range";
-import union from "lodash/union";
 import Bell from "lucide-react-native/icons/bell";
 import moment from "moment";
 import type { ReactElement } from "react";
@@ -22,9 +21,7 @@ type ReminderTimeFieldProps = { time: string; onChange: (time: string) => void }
 /** The time picker above a preview of the notification. */
 export function ReminderTimeField({ time, onChange }: ReminderTimeFieldProps): ReactElement {
   // The API accepts any minute, so the stored time may be missing from TIMES.
-  const options = union(TIMES, [time])
-    .sort()
-    .map((value) => ({ value, label: value }));
+  const options = [...new Set([...TIMES, time])].sort().map((value) => ({ value, label: value }));
 
   return (
     <FieldGroup>

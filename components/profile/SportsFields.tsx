@@ -1,12 +1,10 @@
-import union from "lodash/union";
-import without from "lodash/without";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
-import { useController, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { MAX_SECONDARY_SPORTS } from "../../constants/limits";
 import { spacing } from "../../constants/theme";
+import type { Field } from "../../types/form";
 import { getSport } from "../../utils/sports";
 import { SportSheet } from "../sports/SportSheet";
 import { Chip } from "../ui/Chip";
@@ -14,27 +12,32 @@ import { ChipGroup } from "../ui/ChipGroup";
 import { SectionLabel } from "../ui/SectionLabel";
 import { PrimarySportField } from "./PrimarySportField";
 
-type SportValues = { primarySport: string; secondarySports: string[] };
+type SportsFieldsProps = { primaryField: Field; secondaryField: Field<string[]> };
 
 /** The primary sport and the secondary ones. A sport is never in both. */
-export function SportsFields(): ReactElement {
-  const primaryId = useWatch<SportValues, "primarySport">({ name: "primarySport" });
-  const { value: secondaryIds, onChange } = useController<SportValues, "secondarySports">({
-    name: "secondarySports",
-  }).field;
+export function SportsFields({ primaryField, secondaryField }: SportsFieldsProps): ReactElement {
+  const primaryId = primaryField.value;
+  const secondaryIds = secondaryField.value;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  function selectPrimarySport(sportId: string): void {
+    primaryField.onChange(sportId);
+    removeSecondarySport(sportId);
+  }
+
   function addSecondarySport(sportId: string): void {
-    onChange(without(union(secondaryIds, [sportId]), primaryId));
+    if (sportId !== primaryId && !secondaryIds.includes(sportId)) {
+      secondaryField.onChange([...secondaryIds, sportId]);
+    }
   }
 
   function removeSecondarySport(sportId: string): void {
-    onChange(without(secondaryIds, sportId));
+    secondaryField.onChange(secondaryIds.filter((id) => id !== sportId));
   }
 
   return (
     <>
-      <PrimarySportField name="primarySport" onSelect={removeSecondarySport} />
+      <PrimarySportField field={{ ...primaryField, onChange: selectPrimarySport }} />
       <View style={styles.secondarySports}>
         <SectionLabel>{`Other sports · up to ${MAX_SECONDARY_SPORTS}, optional`}</SectionLabel>
         <ChipGroup>

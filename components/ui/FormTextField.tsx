@@ -1,12 +1,9 @@
 import type { ComponentProps, ReactElement } from "react";
-import { useController } from "react-hook-form";
+import type { Field } from "../../types/form";
 import { TextField } from "./TextField";
 
-type FormTextFieldProps = ComponentProps<typeof TextField> & { name: string };
+type FormTextFieldProps = ComponentProps<typeof TextField> & { field: Field };
 
-/** A `TextField` bound to the field `name` of the enclosing `FormProvider`. */
-export function FormTextField({ name, ...props }: FormTextFieldProps): ReactElement {
-  const { field, fieldState } = useController<Record<string, string>>({ name });
-
-  return <TextField value={field.value} onChangeText={field.onChange} error={fieldState.error?.message} {...props} />;
+export function FormTextField({ field, ...props }: FormTextFieldProps): ReactElement {
+  return <TextField {...props} value={field.value} onChangeText={field.onChange} error={field.error} />;
 }
