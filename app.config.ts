@@ -20,8 +20,14 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: BACKGROUND_COLOR,
+  primaryColor: ACCENT_COLOR,
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
     // A backup would keep transcripts after the athlete deletes the account.
@@ -49,6 +55,8 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    // Plugins modify the native projects in reverse order, so this one precedes the one that it corrects.
+    "./plugins/withoutPushEntitlement",
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: ACCENT_COLOR }],
     "./plugins/withAsyncStorageSize",
     ...googlePlugins,
