@@ -44,7 +44,10 @@ export function createApp(dependencies: AppDependencies): Express {
 
   for (const route of ROUTES) {
     const expressPath = route.path.replace(/\{(\w+)\}/g, ":$1");
-    app[route.method](expressPath, (request, response) => route.handleRequest(request, response, dependencies));
+    app[route.method](expressPath, (request, response) => {
+      request.log.setBindings({ route: route.path });
+      return route.handleRequest(request, response, dependencies);
+    });
   }
 
   app.use(rejectUnknownRoute);

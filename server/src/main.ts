@@ -44,6 +44,7 @@ async function runServer(): Promise<void> {
   logger.info({ port: server && getListeningPort(server), hasWorker: worker !== null }, "server started");
   await shutdownSignal;
 
+  logger.info("server stopping");
   await Promise.all([server && stopHttpServer(server), worker?.stopWorker()]);
   await closeDatabase(database);
   logger.info("server stopped");

@@ -1,8 +1,6 @@
 import { execFile } from "node:child_process";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { SAMPLE_RATE_HZ } from "../adapters/transcriber/transcriber.ts";
+import { runWithTemporaryAudio } from "./temporaryAudio.ts";
 
 /** Just above the longest accepted recording, so that an hour of highly compressed audio costs no more than a minute. */
 const MAX_DECODED_SEC = 63;
@@ -64,14 +62,7 @@ function runFfmpeg(ffmpegArguments: string[], signal: AbortSignal): Promise<Buff
  */
 export async function decodeAudio(audio: Buffer, signal: AbortSignal, codec?: string): Promise<Int16Array> {
   // A phone writes the MP4 index at the end of the file, so ffmpeg needs a seekable input and not a pipe.
-  const directory = await mkdtemp(path.join(tmpdir(), "warmdown-audio-"));
-  try {
-    const inputPath = path.join(directory, "input");
-    await writeFile(inputPath, audio);
+  const pcm = await runWithTemporaryAudio(audio, (inputPath) => runFfmpeg(buildArguments(inputPath, codec), signal));
 
-    const pcm = await runFfmpeg(buildArguments(inputPath, codec), signal);
-    return new Int16Array(new Uint8Array(pcm).buffer);
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
+  return new Int16Array(new Uint8Array(pcm).buffer);
 }

@@ -9,6 +9,7 @@ import { registerCohortCommands } from "./cohortCommands.ts";
 import type { ActionRunner } from "./command.ts";
 import { registerMemberCommands } from "./memberCommands.ts";
 import { formatJson } from "./output.ts";
+import { registerRestoreCommands } from "./restoreCommands.ts";
 
 type OutputStream = { write(text: string): void };
 
@@ -53,6 +54,7 @@ function createProgram({ environment, clock, stdout, stderr }: OperatorDependenc
   registerCohortCommands(program, runAction);
   registerApplicationCommands(program, runAction);
   registerMemberCommands(program, runAction);
+  registerRestoreCommands(program, runAction);
 
   return program;
 }

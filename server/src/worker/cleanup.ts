@@ -1,4 +1,5 @@
 import { lt } from "drizzle-orm";
+import { deleteStaleTemporaryAudio } from "../audio/temporaryAudio.ts";
 import { addMilliseconds, DAY_MS } from "../clock.ts";
 import { rateLimits, sessions, signInTokens } from "../database/schema/accounts.ts";
 import { purgeDueAudio } from "../features/entries/orphanedAudio.ts";
@@ -17,4 +18,5 @@ export async function runCleanup(dependencies: WorkerDependencies): Promise<void
   await database.delete(sessions).where(lt(sessions.expiresAt, now));
   await database.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
   await purgeDueAudio(dependencies);
+  await deleteStaleTemporaryAudio();
 }

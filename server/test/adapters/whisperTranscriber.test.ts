@@ -1,9 +1,9 @@
-import { once } from "node:events";
-import { createServer, type ServerResponse } from "node:http";
+import type { ServerResponse } from "node:http";
 import { buffer } from "node:stream/consumers";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it } from "vitest";
 import { createWhisperTranscriber } from "../../src/adapters/transcriber/whisperTranscriber.ts";
 import { decodeRecordings, generateAudio, NEVER_ABORTED, SPOKEN_ENTRY } from "../fixtures/audioFixtures.ts";
+import { startStubServer } from "../support/stubServer.ts";
 
 const speech = { samples: await decodeRecordings(SPOKEN_ENTRY), vocabulary: ["tennis", "second serve"] };
 
@@ -11,17 +11,14 @@ const speech = { samples: await decodeRecordings(SPOKEN_ENTRY), vocabulary: ["te
 async function startWhisperServer(sendResponse: (response: ServerResponse) => void, urlPath = "") {
   const paths: string[] = [];
   const forms: FormData[] = [];
-  const server = createServer(async (request, response) => {
+  const origin = await startStubServer(async (request, response) => {
     const headers = { "content-type": request.headers["content-type"] ?? "" };
     forms.push(await new Response(await buffer(request), { headers }).formData());
     paths.push(request.url);
     sendResponse(response);
-  }).listen(0, "127.0.0.1");
-  await once(server, "listening");
-  onTestFinished(() => server.close().closeAllConnections());
+  });
 
-  const url = `http://127.0.0.1:${server.address().port}${urlPath}`;
-  return { paths, forms, transcriber: createWhisperTranscriber({ url }) };
+  return { paths, forms, transcriber: createWhisperTranscriber({ url: origin + urlPath }) };
 }
 
 function respondWithText(text: string) {

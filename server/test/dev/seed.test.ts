@@ -8,6 +8,9 @@ import { dumpDatabase } from "../support/database.ts";
 import { createUploadedEntry, createUser, fetchAccount, fetchEntry, redeemCode } from "../support/factories.ts";
 import { createClient, startTestServer } from "../support/server.ts";
 
+// Most tests seed 100 analysed entries, some of them twice.
+vi.setConfig({ testTimeout: 300_000 });
+
 const server = await startTestServer({ identityVerifiers: { google: new FakeIdentityVerifier() } });
 
 async function signInTestAccount(accountId: string) {

@@ -1,14 +1,16 @@
 import { range, times } from "lodash-es";
 import { expect, it } from "vitest";
 import { entryChangesSchema } from "../../src/features/entries/schemas.ts";
-import { createAnalysedEntry, createMember, createRecordedEntry, createUploadedEntry } from "../support/factories.ts";
+import {
+  createAnalysedEntry,
+  createMember,
+  createRecordedEntry,
+  createUploadedEntry,
+  fetchChanges,
+} from "../support/factories.ts";
 import { runDueJobs, startTestServer } from "../support/server.ts";
 
 const server = await startTestServer();
-
-async function fetchChanges(member, sinceRevision?: number) {
-  return (await member.client.get("/entries").query({ sinceRevision }).expect(200)).body;
-}
 
 it("returns the whole journal by default, in the documented shape", async () => {
   const member = await createMember(server);

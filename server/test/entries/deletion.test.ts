@@ -8,6 +8,7 @@ import {
   createMember,
   createRecordedEntry,
   createUploadedEntry,
+  fetchChanges,
   uploadAudio,
 } from "../support/factories.ts";
 import { runBeforeNextCall } from "../support/interleaving.ts";
@@ -19,13 +20,21 @@ async function listTablesContaining(text: string) {
   return Object.keys(pickBy(await dumpDatabase(server.database), (rows) => JSON.stringify(rows).includes(text)));
 }
 
-it("removes an analysed entry from the list and deletes its audio", async () => {
+it("removes an analysed entry from the change feed", async () => {
   const member = await createMember(server);
   const { id } = await createAnalysedEntry(server, member);
 
   await member.client.delete(`/entries/${id}`).expect(204);
 
-  expect((await member.client.get("/entries")).body).toMatchObject({ entries: [], deletedIds: [id] });
+  expect(await fetchChanges(member)).toMatchObject({ entries: [], deletedIds: [id] });
+});
+
+it("leaves only a tombstone of an analysed entry and its audio", async () => {
+  const member = await createMember(server);
+  const { id } = await createAnalysedEntry(server, member);
+
+  await member.client.delete(`/entries/${id}`).expect(204);
+
   expect(await listTablesContaining(id)).toEqual(["entry_tombstones"]);
   expect(await listAudioKeys(server)).toEqual([]);
 });

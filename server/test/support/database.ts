@@ -17,8 +17,7 @@ export function dropDatabase(databaseUrl: string) {
 }
 
 /** Creates a migrated database for the calling test file, and drops it after the file's last test. */
-export async function createTestDatabase() {
-  const databaseUrl = generateDatabaseUrl();
+export async function createTestDatabase(databaseUrl: string) {
   const database = await prepareDatabase(databaseUrl);
 
   afterAll(async () => {
@@ -26,16 +25,24 @@ export async function createTestDatabase() {
     await dropDatabase(databaseUrl);
   });
 
-  return { database, databaseUrl };
+  return database;
 }
 
-export async function deleteAllRows(database: Database) {
+export function deleteAllRows(database: Database) {
+  return restoreDatabase(database, {});
+}
+
+/** Replaces the rows of every table with those in `dump`, a result of `dumpDatabase`. */
+export async function restoreDatabase(database: Database, dump: Record<string, object[]>) {
   const tableNames = await listTableNames(database);
   const connection = await database.$client.getConnection();
 
   await connection.query("SET foreign_key_checks = 0");
   await connection.beginTransaction();
-  for (const tableName of tableNames) await connection.query("DELETE FROM ??", [tableName]);
+  for (const tableName of tableNames) {
+    await connection.query("DELETE FROM ??", [tableName]);
+    for (const row of dump[tableName] ?? []) await connection.query("INSERT INTO ?? SET ?", [tableName, row]);
+  }
   await connection.commit();
   await connection.query("SET foreign_key_checks = 1");
   connection.release();

@@ -94,11 +94,25 @@ export function uploadAudio(member: TestUser, entryId: string, audio = SHORT_REC
   return member.client.put(`/entries/${entryId}/audio`).type("audio/mp4").send(audio);
 }
 
+export function downloadAudio(member: TestUser, entryId: string) {
+  return member.client.get(`/entries/${entryId}/audio`).responseType("blob");
+}
+
+export function editTranscript(member: TestUser, entryId: string, transcript: string) {
+  return member.client.patch(`/entries/${entryId}/transcript`).send({ transcript });
+}
+
+export async function fetchChanges(member: TestUser, sinceRevision?: number) {
+  return (await member.client.get("/entries").query({ sinceRevision }).expect(200)).body;
+}
+
+export function putEntry(server: TestServer, member: TestUser, overrides = {}, entryId: string = randomUUID()) {
+  return member.client.put(`/entries/${entryId}`).send(buildEntryInput(server, overrides));
+}
+
 /** Creates an entry without audio. */
 export async function createRecordedEntry(server: TestServer, member: TestUser, overrides: Partial<EntryInput> = {}) {
-  const request = member.client.put(`/entries/${randomUUID()}`).send(buildEntryInput(server, overrides));
-
-  return (await request.expect(200)).body;
+  return (await putEntry(server, member, overrides).expect(200)).body;
 }
 
 /** Creates an entry with audio and a pending job. It skips the upload's validation, which starts ffmpeg. */

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import supertest from "supertest";
@@ -10,20 +10,26 @@ import { createDiskAudioStore } from "../../src/adapters/audioStore/diskAudioSto
 import { createSmtpMailer } from "../../src/adapters/mailer/smtpMailer.ts";
 import { createApp, type AppDependencies } from "../../src/app.ts";
 import { AAC_MP4_FORMAT } from "../../src/audio/formats.ts";
+import { HOUR_MS } from "../../src/clock.ts";
+import { jobs } from "../../src/database/schema/entries.ts";
 import { createRateLimiter } from "../../src/http/rateLimiter.ts";
 import { getListeningPort, startHttpServer, stopHttpServer } from "../../src/http/server.ts";
 import { createLogger } from "../../src/logger.ts";
 import type { WorkerDependencies } from "../../src/worker/dependencies.ts";
 import { runNextJob } from "../../src/worker/runJob.ts";
 import { DEFAULT_NOW, TestClock } from "./clock.ts";
-import { createTestDatabase, deleteAllRows } from "./database.ts";
+import { createTestDatabase, deleteAllRows, generateDatabaseUrl } from "./database.ts";
+import { waitUntil } from "./waiting.ts";
 
 /**
  * Starts the API for one test file, on its own database, audio directory and SMTP inbox. Call it at the top level.
  * Each test starts with no rows, audio or spies, at `DEFAULT_NOW`. No worker runs: tests call `runDueJobs`.
  */
-export async function startTestServer(overrides: Partial<AppDependencies & WorkerDependencies> = {}) {
-  const { database, databaseUrl } = await createTestDatabase();
+export async function startTestServer(
+  overrides: Partial<AppDependencies & WorkerDependencies> = {},
+  databaseUrl = generateDatabaseUrl(),
+) {
+  const database = await createTestDatabase(databaseUrl);
   const audioDirectory = await mkdtemp(path.join(tmpdir(), "warmdown-test-"));
   const inbox = await startSmtpInbox();
   const logLines: string[] = [];
@@ -54,6 +60,7 @@ export async function startTestServer(overrides: Partial<AppDependencies & Worke
     logLines.length = 0;
     await deleteAllRows(database);
     await rm(audioDirectory, { recursive: true, force: true });
+    await mkdir(audioDirectory);
   });
 
   afterAll(async () => {
@@ -84,9 +91,22 @@ export async function runDueJobs(server: WorkerDependencies) {
   while (await runNextJob(server, new AbortController().signal));
 }
 
-export async function listAudioKeys(server: TestServer) {
-  const audioKeys = [];
-  for await (const { key } of server.audioStore.listAudio()) audioKeys.push(key);
+/** Runs the jobs, and moves the clock past each retry delay, until none is left. */
+export async function runAllAttempts(server: TestServer) {
+  while ((await server.database.$count(jobs)) > 0) {
+    await runDueJobs(server);
+    server.clock.advanceTime(HOUR_MS);
+  }
+}
 
-  return audioKeys;
+export function waitForEmptyQueue(server: TestServer) {
+  return waitUntil(async () => (await server.database.$count(jobs)) === 0);
+}
+
+/** Lists the objects of all users. */
+export async function listAudioKeys(server: TestServer) {
+  const userIds = await readdir(server.audioDirectory);
+  const keysByUser = await Promise.all(userIds.map((userId) => server.audioStore.listAudioKeys(userId)));
+
+  return keysByUser.flat();
 }

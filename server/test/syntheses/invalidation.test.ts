@@ -2,7 +2,8 @@ import { eq } from "drizzle-orm";
 import { describe, expect, it, vi } from "vitest";
 import { insights } from "../../src/database/schema/entries.ts";
 import { syntheses } from "../../src/database/schema/syntheses.ts";
-import { startTestServer } from "../support/server.ts";
+import { createRecordedEntry, uploadAudio } from "../support/factories.ts";
+import { runDueJobs, startTestServer } from "../support/server.ts";
 import { createJournalClient } from "./journalClient.ts";
 
 const NERVOUS_TRANSCRIPT = "I was so nervous.";
@@ -16,6 +17,10 @@ async function readStoredSyntheses() {
 
 /** Logs a finished week with one drop, whose only evidence is that the athlete spoke of nerves. */
 async function createJournalWithNervousEntry() {
+  const journal = await createJournalClient(server);
+  await journal.logDays("2027-02-23", 4);
+  await runDueJobs(server);
+
   vi.spyOn(server.analyser, "analyseEntry").mockResolvedValueOnce({
     summary: NERVOUS_TRANSCRIPT,
     learning: "A learning.",
@@ -23,8 +28,6 @@ async function createJournalWithNervousEntry() {
     topics: [{ topic: "nerves", polarity: "problem", quote: "so nervous" }],
     model: "test",
   });
-  const journal = await createJournalClient(server);
-  await journal.logDays("2027-02-23", 4);
   const entry = await journal.logSpokenEntry("2027-02-27", NERVOUS_TRANSCRIPT, { performance: 3 });
 
   return { journal, entry };
@@ -132,6 +135,44 @@ describe("an entry that syncs late", () => {
     await journal.logEntry("2027-02-24");
 
     expect(await journal.requestSynthesis("week")).toMatchObject({ entryCount: 4 });
+  });
+});
+
+describe("an entry whose audio has not arrived", () => {
+  async function createJournalWithUnfinishedUpload(uploadedEntryCount: number) {
+    const journal = await createJournalClient(server);
+    await journal.logDays("2027-02-23", uploadedEntryCount);
+    const entry = await createRecordedEntry(server, journal.member, {
+      recordedAt: "2027-02-28T09:00:00Z",
+      performance: 1,
+    });
+
+    return { journal, entry };
+  }
+
+  it("is neither counted nor cited", async () => {
+    const { journal } = await createJournalWithUnfinishedUpload(3);
+
+    const synthesis = await journal.requestSynthesis("week");
+
+    expect(synthesis).toMatchObject({ entryCount: 3, drops: [] });
+  });
+
+  it("does not complete a week that has too few entries", async () => {
+    const { journal } = await createJournalWithUnfinishedUpload(1);
+
+    await journal.logEntry("2027-02-25");
+
+    expect(await readStoredSyntheses()).toBe("[]");
+  });
+
+  it("joins the synthesis with its audio", async () => {
+    const { journal, entry } = await createJournalWithUnfinishedUpload(3);
+    await journal.requestSynthesis("week");
+
+    await uploadAudio(journal.member, entry.id).expect(200);
+
+    expect(await journal.requestSynthesis("week")).toMatchObject({ entryCount: 4, drops: [{ entryIds: [entry.id] }] });
   });
 });
 

@@ -1,5 +1,5 @@
 import { addDays } from "../../src/clock.ts";
-import { createMember, createRecordedEntry, createUploadedEntry } from "../support/factories.ts";
+import { createMember, createUploadedEntry, editTranscript, fetchEntry } from "../support/factories.ts";
 import { runDueJobs, type TestServer } from "../support/server.ts";
 
 /** Creates a member, with shorthands for logging entries by date and reading their syntheses over HTTP. */
@@ -8,23 +8,24 @@ export async function createJournalClient(server: TestServer, timezone = "UTC") 
   const { client } = member;
 
   function logEntry(date: string, overrides = {}) {
-    return createRecordedEntry(server, member, { recordedAt: `${date}T09:00:00Z`, ...overrides });
+    return createUploadedEntry(server, member, { recordedAt: `${date}T09:00:00Z`, ...overrides });
   }
 
   async function logDays(startDate: string, dayCount: number, overrides = {}) {
     const entries = [];
-    for (let index = 0; index < dayCount; index += 1)
+    for (let index = 0; index < dayCount; index += 1) {
       entries.push(await logEntry(addDays(startDate, index), overrides));
+    }
 
     return entries;
   }
 
   async function logSpokenEntry(date: string, transcript: string, overrides = {}) {
-    const { id } = await createUploadedEntry(server, member, { recordedAt: `${date}T09:00:00Z`, ...overrides });
-    await client.patch(`/entries/${id}/transcript`).send({ transcript }).expect(200);
+    const { id } = await logEntry(date, overrides);
+    await editTranscript(member, id, transcript).expect(200);
     await runDueJobs(server);
 
-    return (await client.get(`/entries/${id}`).expect(200)).body;
+    return fetchEntry(member, id);
   }
 
   async function requestSynthesis(period: string) {
@@ -35,5 +36,5 @@ export async function createJournalClient(server: TestServer, timezone = "UTC") 
     return (await client.get("/syntheses").query({ before }).expect(200)).body;
   }
 
-  return { client, logEntry, logDays, logSpokenEntry, requestSynthesis, fetchPage };
+  return { member, client, logEntry, logDays, logSpokenEntry, requestSynthesis, fetchPage };
 }

@@ -3,9 +3,8 @@ import { expect, it, onTestFinished, vi } from "vitest";
 import { jobs } from "../../src/database/schema/entries.ts";
 import { startWorker } from "../../src/worker/worker.ts";
 import { createMember, createUploadedEntry, fetchEntry } from "../support/factories.ts";
-import { startTestServer } from "../support/server.ts";
-
-const WAIT_OPTIONS = { timeout: 50_000 };
+import { startTestServer, waitForEmptyQueue } from "../support/server.ts";
+import { waitUntil } from "../support/waiting.ts";
 
 const server = await startTestServer();
 
@@ -25,16 +24,12 @@ async function startIdleWorker() {
   return worker;
 }
 
-function waitForEmptyQueue() {
-  return vi.waitUntil(async () => (await server.database.$count(jobs)) === 0, WAIT_OPTIONS);
-}
-
 it("finds a job that another process enqueued by polling", async () => {
   const member = await createMember(server);
   await startIdleWorker();
 
   const { id } = await createUploadedEntry(server, member);
-  await waitForEmptyQueue();
+  await waitForEmptyQueue(server);
 
   expect((await fetchEntry(member, id)).status).toBe("analysed");
 });
@@ -46,7 +41,7 @@ it("runs a job without polling when it is woken", async () => {
   const { id } = await createUploadedEntry(server, member);
 
   worker.wakeWorker();
-  await waitForEmptyQueue();
+  await waitForEmptyQueue(server);
 
   expect((await fetchEntry(member, id)).status).toBe("analysed");
 });
@@ -58,7 +53,7 @@ it("runs each job once across two workers", async () => {
 
   startTestWorker(2);
   startTestWorker(2);
-  await waitForEmptyQueue();
+  await waitForEmptyQueue(server);
 
   expect(transcribeAudio).toHaveBeenCalledTimes(10);
 });
@@ -69,7 +64,7 @@ it("keeps running after a database error", async () => {
   vi.spyOn(server.database, "transaction").mockRejectedValueOnce(new Error("connection lost"));
 
   startTestWorker();
-  await waitForEmptyQueue();
+  await waitForEmptyQueue(server);
 
   expect((await fetchEntry(member, id)).status).toBe("analysed");
 });
@@ -78,7 +73,7 @@ it("aborts its running job at shutdown and returns it to the queue", async () =>
   await createUploadedEntry(server, await createMember(server));
   const transcribeAudio = vi.spyOn(server.transcriber, "transcribeAudio").mockReturnValue(new Promise(noop));
   const worker = startTestWorker();
-  const [, signal] = await vi.waitUntil(() => transcribeAudio.mock.lastCall, WAIT_OPTIONS);
+  const [, signal] = await waitUntil(() => transcribeAudio.mock.lastCall);
 
   await worker.stopWorker();
 

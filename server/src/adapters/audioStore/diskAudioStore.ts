@@ -1,19 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import { access, mkdir, readdir, readFile, rename, rm, unlink, writeFile } from "node:fs/promises";
 import path from "node:path";
-import type { AudioStore, StoredAudio } from "./audioStore.ts";
+import type { AudioStore } from "./audioStore.ts";
 
-/** Resolves to null when `operation` fails because its path does not exist. */
-async function ignoreMissingPath<Result>(operation: Promise<Result>): Promise<Result | null> {
-  try {
-    return await operation;
-  } catch (error) {
-    if (error instanceof Error && "code" in error && error.code === "ENOENT") return null;
-    throw error;
-  }
-}
-
-/** Stores each recording as a file under `directory`, readable by the server's system user only. */
+/**
+ * Stores each recording as a file under `directory`, readable by the server's system user only.
+ * Every operation rejects while `directory` is missing, as it is when its volume is not mounted.
+ */
 export function createDiskAudioStore(directory: string): AudioStore {
   const rootDirectory = path.resolve(directory);
 
@@ -25,22 +18,23 @@ export function createDiskAudioStore(directory: string): AudioStore {
     return filePath;
   }
 
-  async function* listFiles(parentDirectory: string): AsyncIterable<StoredAudio> {
-    for (const name of (await ignoreMissingPath(readdir(parentDirectory))) ?? []) {
-      const childPath = path.join(parentDirectory, name);
-      const stats = await ignoreMissingPath(stat(childPath));
+  /** Resolves to null when `operation` fails because its path does not exist inside `rootDirectory`. */
+  async function ignoreMissingPath<Result>(operation: Promise<Result>): Promise<Result | null> {
+    try {
+      return await operation;
+    } catch (error) {
+      const isMissingPath = error instanceof Error && "code" in error && error.code === "ENOENT";
+      if (!isMissingPath) throw error;
 
-      if (stats?.isDirectory()) {
-        yield* listFiles(childPath);
-      } else if (stats) {
-        yield { key: path.relative(rootDirectory, childPath).replaceAll(path.sep, "/"), modifiedAt: stats.mtime };
-      }
+      await access(rootDirectory);
+      return null;
     }
   }
 
   return {
     async putAudio(key, audio) {
       const filePath = resolveKey(key);
+      await access(rootDirectory);
       await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
 
       // The temporary file is in its owner's directory, so account deletion and orphan removal find it after a crash.
@@ -58,11 +52,13 @@ export function createDiskAudioStore(directory: string): AudioStore {
     },
 
     async deleteAudio(key) {
-      await rm(resolveKey(key), { force: true });
+      await ignoreMissingPath(unlink(resolveKey(key)));
     },
 
-    listAudio(userId) {
-      return listFiles(userId === undefined ? rootDirectory : resolveKey(userId));
+    async listAudioKeys(userId) {
+      const fileNames = (await ignoreMissingPath(readdir(resolveKey(userId)))) ?? [];
+
+      return fileNames.map((fileName) => `${userId}/${fileName}`);
     },
   };
 }

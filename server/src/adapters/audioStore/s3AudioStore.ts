@@ -6,6 +6,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from "@aws-sdk/client-s3";
+import { compact } from "lodash-es";
 import type { AudioStore } from "./audioStore.ts";
 
 const CONNECTION_TIMEOUT_MS = 3_000;
@@ -46,14 +47,13 @@ export function createS3AudioStore({ bucket, endpoint }: S3AudioStoreOptions): A
       await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }));
     },
 
-    async *listAudio(userId) {
-      const prefix = userId === undefined ? undefined : `${userId}/`;
-
-      for await (const page of paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: prefix })) {
-        for (const { Key: key, LastModified: modifiedAt } of page.Contents ?? []) {
-          if (key && modifiedAt) yield { key, modifiedAt };
-        }
+    async listAudioKeys(userId) {
+      const keys: string[] = [];
+      for await (const page of paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: `${userId}/` })) {
+        keys.push(...compact(page.Contents?.map((object) => object.Key)));
       }
+
+      return keys;
     },
   };
 }

@@ -1,6 +1,6 @@
 export const SAMPLE_RATE_HZ = 16_000;
 
-export type TranscriptionInput = {
+type TranscriptionInput = {
   /** Mono PCM at `SAMPLE_RATE_HZ`. */
   samples: Int16Array;
   /** Terms of the entry's sport, for engines that accept a vocabulary hint. */

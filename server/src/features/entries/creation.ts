@@ -5,7 +5,6 @@ import { isDuplicateKeyError } from "../../database/errors.ts";
 import { entries } from "../../database/schema/entries.ts";
 import { ApiError } from "../../http/errors.ts";
 import { lockUser } from "../accounts/userLock.ts";
-import { invalidateSyntheses } from "../syntheses/invalidation.ts";
 import { assertNotDeleted, createNotFoundError, findEntryRow, getEntry, type EntryKey } from "./queries.ts";
 import { allocateRevision } from "./revisions.ts";
 import type { Entry, EntryInput } from "./schemas.ts";
@@ -51,7 +50,6 @@ async function insertEntry(transaction: Transaction, key: EntryKey, input: Entry
     createdAt: now,
     updatedAt: now,
   });
-  await invalidateSyntheses(transaction, userId, localDate);
 }
 
 async function assertBelowDateLimit(transaction: Transaction, userId: string, localDate: string): Promise<void> {

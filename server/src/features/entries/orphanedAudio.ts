@@ -5,6 +5,8 @@
  */
 import { and, eq, isNotNull, like, lte, sql } from "drizzle-orm";
 import { chunk } from "lodash-es";
+import type { Logger } from "pino";
+import type { AudioStore } from "../../adapters/audioStore/audioStore.ts";
 import type { AppDependencies } from "../../app.ts";
 import type { Queryable, Transaction } from "../../database/connection.ts";
 import { entries, orphanedAudio } from "../../database/schema/entries.ts";
@@ -30,44 +32,46 @@ export async function unmarkAudioOrphaned(database: Queryable, audioKey: string)
   await database.delete(orphanedAudio).where(eq(orphanedAudio.audioKey, audioKey));
 }
 
-/** Deletes one orphaned object. A failure is only logged, because the periodic cleanup tries again. */
-export async function purgeAudio({ database, audioStore, logger }: Dependencies, audioKey: string): Promise<void> {
-  try {
+export function purgeAudio({ database, audioStore, logger }: Dependencies, audioKey: string): Promise<void> {
+  return attemptDeletion(logger, async () => {
     await audioStore.deleteAudio(audioKey);
     await unmarkAudioOrphaned(database, audioKey);
-  } catch (error) {
-    logger.warn({ err: error }, "audio deletion deferred to the periodic cleanup");
-  }
+  });
 }
 
-/** Deletes every object of a deleted user, recorded or not. A failure is only logged, as in `purgeAudio`. */
-export async function purgeUserAudio(dependencies: Dependencies, userId: string): Promise<void> {
-  try {
-    await deleteAudioByPrefix(dependencies, `${userId}/`);
-    await dependencies.database.delete(orphanedAudio).where(like(orphanedAudio.audioKey, `${userId}/%`));
-  } catch (error) {
-    dependencies.logger.warn({ err: error }, "audio deletion deferred to the periodic cleanup");
-  }
+/** Deletes every object of a deleted user, recorded or not. */
+export function purgeUserAudio({ database, audioStore, logger }: Dependencies, userId: string): Promise<void> {
+  return attemptDeletion(logger, async () => {
+    await deleteAudioByPrefix(audioStore, `${userId}/`);
+    await database.delete(orphanedAudio).where(like(orphanedAudio.audioKey, `${userId}/%`));
+  });
 }
 
 /** Deletes the objects that an interrupted upload or deletion left behind. */
-export async function purgeDueAudio(dependencies: Dependencies): Promise<void> {
-  const { database, clock } = dependencies;
+export async function purgeDueAudio({ database, clock, audioStore, logger }: Dependencies): Promise<void> {
   const dueRows = await database.select().from(orphanedAudio).where(lte(orphanedAudio.deleteAt, clock.getNow()));
 
   for (const { audioKey } of dueRows) {
-    // The prefix also matches the temporary file of an interrupted write to disk.
-    await deleteAudioByPrefix(dependencies, audioKey);
-    await unmarkAudioOrphaned(database, audioKey);
+    await attemptDeletion(logger, async () => {
+      // The prefix also matches the temporary file of an interrupted write to disk.
+      await deleteAudioByPrefix(audioStore, audioKey);
+      await unmarkAudioOrphaned(database, audioKey);
+    });
   }
 }
 
-async function deleteAudioByPrefix({ audioStore }: Dependencies, keyPrefix: string): Promise<void> {
-  const userId = keyPrefix.slice(0, keyPrefix.indexOf("/"));
-  const audioKeys: string[] = [];
-  for await (const { key } of audioStore.listAudio(userId)) {
-    if (key.startsWith(keyPrefix)) audioKeys.push(key);
+/** A failure is only logged: the keys stay in `orphaned_audio`, so the next cleanup tries again. */
+async function attemptDeletion(logger: Logger, deleteObjects: () => Promise<void>): Promise<void> {
+  try {
+    await deleteObjects();
+  } catch (error) {
+    logger.warn({ err: error }, "audio deletion deferred to the next cleanup");
   }
+}
+
+async function deleteAudioByPrefix(audioStore: AudioStore, keyPrefix: string): Promise<void> {
+  const userId = keyPrefix.slice(0, keyPrefix.indexOf("/"));
+  const audioKeys = (await audioStore.listAudioKeys(userId)).filter((audioKey) => audioKey.startsWith(keyPrefix));
 
   for (const batch of chunk(audioKeys, DELETE_CONCURRENCY)) {
     await Promise.all(batch.map((audioKey) => audioStore.deleteAudio(audioKey)));

@@ -1,5 +1,5 @@
-import { eq } from "drizzle-orm";
-import type { Transaction } from "../../database/connection.ts";
+import { eq, lt } from "drizzle-orm";
+import type { Database, Transaction } from "../../database/connection.ts";
 import { users } from "../../database/schema/accounts.ts";
 import { entries, type EntryRow } from "../../database/schema/entries.ts";
 import { lockUser } from "../accounts/userLock.ts";
@@ -12,6 +12,16 @@ export async function allocateRevision(transaction: Transaction, userId: string)
   await transaction.update(users).set({ revision }).where(eq(users.id, userId));
 
   return revision;
+}
+
+/**
+ * Moves every user's change counter past any value issued so far. After a restore, a phone's `sinceRevision` can be
+ * ahead of the counter, and it would miss the next changes. A counter grows by far less than 1 per millisecond.
+ */
+export async function advanceAllRevisions(database: Database, now: Date): Promise<void> {
+  const revision = now.getTime();
+
+  await database.update(users).set({ revision }).where(lt(users.revision, revision));
 }
 
 /** The only way to change an entry: it assigns a new revision, which publishes the change to the change feed. */

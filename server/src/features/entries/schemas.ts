@@ -31,7 +31,14 @@ export const entryInputSchema = z
   })
   .meta({ id: "EntryInput" });
 
-export const transcriptUpdateSchema = z.object({ transcript: z.string().trim().max(4000) });
+export const transcriptUpdateSchema = z.object({
+  // The database stores a lone surrogate as U+FFFD, and a repeated edit must equal the stored one.
+  transcript: z
+    .string()
+    .trim()
+    .overwrite((text) => text.toWellFormed())
+    .max(4000),
+});
 
 export const entrySchema = z
   .object({

@@ -64,8 +64,9 @@ export async function createInvites(
   now: Date,
 ): Promise<string[]> {
   const status = getCohortStatus(await getCohort(database, cohortNumber));
-  if (status !== "open")
+  if (status !== "open") {
     throw new UsageError(`Cohort ${cohortNumber} is ${status}. Create another with create-cohort.`);
+  }
 
   const codes = times(inviteCount, generateInviteCode);
   await database.insert(invites).values(codes.map((code) => ({ code, cohortNumber, createdAt: now })));

@@ -10,7 +10,7 @@ const CLEARED_CONTENT = { content: null, generatedAt: null };
 
 /**
  * Erases the content of every synthesis whose history includes `localDate`; the next read generates it again.
- * Call it after an entry of that date is created, changed or deleted, while holding the lock on the user's row.
+ * Call it after an entry of that date receives its audio, changes or is deleted, under the lock on the user's row.
  */
 export async function invalidateSyntheses(transaction: Transaction, userId: string, localDate: string): Promise<void> {
   const lastAffectedEndDate = addDays(localDate, PERIOD_RULES.week.historyDayCount - 1);

@@ -1,4 +1,4 @@
-import { and, between, eq, ne, type SQL } from "drizzle-orm";
+import { and, between, eq, isNotNull, ne, type SQL } from "drizzle-orm";
 import type { Transaction } from "../../database/connection.ts";
 import { entries, insights } from "../../database/schema/entries.ts";
 import { syntheses, type SynthesisRow } from "../../database/schema/syntheses.ts";
@@ -15,14 +15,16 @@ export function matchRollingPeriods(userId: string): SQL | undefined {
   return and(eq(syntheses.userId, userId), eq(syntheses.isCalendarWeek, false));
 }
 
+/** An entry without audio is an unfinished upload, which the athlete's other phones can neither show nor link to. */
+function matchSourceEntries(userId: string, startDate: string, endDate: string): SQL | undefined {
+  return and(eq(entries.userId, userId), between(entries.localDate, startDate, endDate), isNotNull(entries.audioKey));
+}
+
 export async function hasEnoughEntries(
   transaction: Transaction,
   { userId, period, endDate }: SynthesisKey,
 ): Promise<boolean> {
-  const isInPeriod = and(
-    eq(entries.userId, userId),
-    between(entries.localDate, getStartDate(period, endDate), endDate),
-  );
+  const isInPeriod = matchSourceEntries(userId, getStartDate(period, endDate), endDate);
 
   return (await transaction.$count(entries, isInPeriod)) >= PERIOD_RULES[period].minEntryCount;
 }
@@ -54,6 +56,6 @@ export function loadHistory(
     })
     .from(entries)
     .leftJoin(insights, and(eq(insights.entryId, entries.id), hasUsableTopics))
-    .where(and(eq(entries.userId, userId), between(entries.localDate, getHistoryStartDate(period, endDate), endDate)))
+    .where(matchSourceEntries(userId, getHistoryStartDate(period, endDate), endDate))
     .orderBy(entries.localDate, entries.recordedAtUtc, entries.id);
 }

@@ -14,7 +14,7 @@ const dropSchema = z
 
 const patternSchema = z.strictObject({ factor: z.string(), text: z.string() }).meta({ id: "Pattern" });
 
-export const synthesisSchema = z
+const synthesisSchema = z
   .object({
     id: z.uuid(),
     userId: z.uuid(),
