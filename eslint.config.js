@@ -19,7 +19,7 @@ module.exports = defineConfig([
   },
   {
     files: ["**/*.ts", "**/*.tsx"],
-    ignores: ["__tests__/**", "e2e/**"],
+    ignores: ["__tests__/**", "e2e/**", "bench/**"],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
