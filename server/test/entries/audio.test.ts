@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from "vitest";
+import { describe, expect, it } from "vitest";
 import { BROWSER_RECORDING, generateAudio, SPOKEN_ENTRY } from "../fixtures/audioFixtures.ts";
 import { dumpDatabase } from "../support/database.ts";
 import {
@@ -6,7 +6,6 @@ import {
   createRecordedEntry,
   createUploadedEntry,
   downloadAudio,
-  fetchEntry,
   SHORT_RECORDING,
   uploadAudio,
 } from "../support/factories.ts";
