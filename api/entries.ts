@@ -17,9 +17,16 @@ export function uploadAudio(api: ApiClient, id: string, audio: Uint8Array): Prom
 }
 
 export async function downloadAudio(api: ApiClient, id: string): Promise<Uint8Array<ArrayBuffer>> {
-  const audio = await api.send((http) =>
-    http.GET("/entries/{id}/audio", { params: { path: { id } }, parseAs: "arrayBuffer" }),
-  );
+  const audio = await api.send(async (http) => {
+    const result = await http.GET("/entries/{id}/audio", { params: { path: { id } }, parseAs: "arrayBuffer" });
+
+    // On Android, a connection that drops during the body resolves with the bytes received so far.
+    const expectedByteCount = Number(result.response.headers.get("Content-Length"));
+    if (result.data && result.data.byteLength < expectedByteCount) {
+      throw new Error(`received ${result.data.byteLength} of ${expectedByteCount} audio bytes`);
+    }
+    return result;
+  });
   return new Uint8Array(audio);
 }
 

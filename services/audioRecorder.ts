@@ -4,11 +4,14 @@ import {
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
   useAudioRecorder,
   type AudioRecorder as NativeRecorder,
   type RecordingOptions,
   type RecordingStartOptions,
 } from "expo-audio";
+import noop from "lodash/noop";
+import { Platform } from "react-native";
 import { MAX_RECORDING_SEC } from "../constants/limits";
 import type { PermissionState } from "../types/permission";
 import { toPermissionState } from "../utils/permission";
@@ -59,6 +62,9 @@ async function startRecording(recorder: NativeRecorder, startOptions: RecordingS
 
   try {
     recorder.record(startOptions);
+    if (!recorder.isRecording) {
+      throw new Error("recorder did not start");
+    }
   } catch (error) {
     // Android refuses to prepare again until the recorder has been stopped.
     await recorder.stop();
@@ -67,11 +73,17 @@ async function startRecording(recorder: NativeRecorder, startOptions: RecordingS
 
   return {
     getStatus() {
-      const { isRecording, durationMillis, metering = SILENCE_DB } = recorder.getStatus();
-      return { isRecording, durationMs: durationMillis, levelDb: metering };
+      // On iOS only the property reflects the real recorder; the status holds the last state that was requested.
+      const { durationMillis, metering = SILENCE_DB } = recorder.getStatus();
+      return { isRecording: recorder.isRecording, durationMs: durationMillis, levelDb: metering };
     },
     async stop() {
       await recorder.stop();
+
+      // Lets the athlete's music resume. On Android the same call would disable playback.
+      if (Platform.OS === "ios") {
+        await setIsAudioActiveAsync(false).catch(noop);
+      }
       return recorder.uri;
     },
   };

@@ -1,6 +1,7 @@
 import { REQUIRED_ACTIVE_DAYS } from "../constants/limits";
 import type { Draft, LocalEntry, Metrics } from "../types/journal";
 import { countActiveDays } from "../utils/activeDays";
+import { getAudioPath } from "../utils/audioPaths";
 import type { JournalDependencies } from "./dependencies";
 import { removeRecordsWithAudio } from "./localAudio";
 import { createEntryFromDraft, requeueEntry } from "./localEntries";
@@ -18,7 +19,7 @@ export type JournalCommands = {
 };
 
 export function createJournalCommands(dependencies: JournalDependencies, syncEngine: SyncEngine): JournalCommands {
-  const { journalStore, audioFileStore } = dependencies;
+  const { userId, journalStore, audioFileStore } = dependencies;
 
   function sendChange(recordId: string): void {
     resetRetries(dependencies, recordId);
@@ -56,16 +57,13 @@ export function createJournalCommands(dependencies: JournalDependencies, syncEng
       sendChange(entryId);
     },
 
-    async deleteEntry({ id, recordedAt, audioLocalPath }) {
+    async deleteEntry({ id, recordedAt }) {
       await journalStore.commit(() => ({
-        write: [{ kind: "deletion", id, recordedAt, audioLocalPath }],
+        write: [{ kind: "deletion", id, recordedAt }],
         metadata: { syntheses: {} },
       }));
       sendChange(id);
-
-      if (audioLocalPath !== null) {
-        await audioFileStore.deleteAudio(audioLocalPath);
-      }
+      await audioFileStore.deleteAudio(getAudioPath(userId, id));
     },
   };
 }

@@ -7,17 +7,16 @@ import type { JournalDependencies } from "./dependencies";
 /** At most about 50 MB. Older recordings download again when played. */
 const RETAINED_RECORDING_COUNT = 200;
 
-type LocalStores = Pick<JournalDependencies, "audioFileStore" | "journalStore">;
+type LocalStores = Pick<JournalDependencies, "userId" | "audioFileStore" | "journalStore">;
 
-/** Deletes the audio first: after an interruption the record still names the file, so it is never orphaned. */
+/** Deletes the audio first: after an interruption the record still exists, so the file is never orphaned. */
 export async function removeRecordsWithAudio(
-  { audioFileStore, journalStore }: LocalStores,
+  { userId, audioFileStore, journalStore }: LocalStores,
   records: JournalRecord[],
 ): Promise<void> {
-  for (const { audioLocalPath } of records) {
-    if (audioLocalPath !== null) {
-      await audioFileStore.deleteAudio(audioLocalPath);
-    }
+  // An iOS backup restores the files but not the records, so a file can exist although `audioLocalPath` is null.
+  for (const { id } of records) {
+    await audioFileStore.deleteAudio(getAudioPath(userId, id));
   }
 
   await journalStore.commit(() => ({ remove: records }));

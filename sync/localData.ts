@@ -1,12 +1,13 @@
 import type { Services } from "../services/services";
 import { createJournalStorage } from "../stores/journalStorage";
 import { createJournalStore } from "../stores/journalStore";
-import { getAudioDirectory } from "../utils/audioPaths";
+import { getAudioDirectory, RECORDER_DIRECTORIES } from "../utils/audioPaths";
 import { removeRecordsWithAudio } from "./localAudio";
 
-async function removeReminderAndExport({ reminderScheduler, fileSharer }: Services): Promise<void> {
+async function removeTemporaryData({ audioFileStore, reminderScheduler, fileSharer }: Services): Promise<void> {
   await reminderScheduler.cancel();
   await fileSharer.deleteSharedFile();
+  await Promise.all(RECORDER_DIRECTORIES.map((path) => audioFileStore.deleteDirectory(path)));
 }
 
 /** Removes what the server can restore. The queue and the drafts stay for the user's next sign-in. */
@@ -18,12 +19,12 @@ export async function removeSyncedData(services: Services, userId: string): Prom
   await journalStore.commit(() => ({ metadata: { revision: 0, syntheses: {} } }));
 
   const syncedEntries = journalStore.getState().entries.filter((entry) => entry.pendingOperation === null);
-  await removeRecordsWithAudio({ audioFileStore: services.audioFileStore, journalStore }, syncedEntries);
-  await removeReminderAndExport(services);
+  await removeRecordsWithAudio({ userId, audioFileStore: services.audioFileStore, journalStore }, syncedEntries);
+  await removeTemporaryData(services);
 }
 
 export async function removeAllData(services: Services, userId: string): Promise<void> {
   await services.audioFileStore.deleteDirectory(getAudioDirectory(userId));
   await createJournalStorage(services.keyValueStorage, userId).removeAll();
-  await removeReminderAndExport(services);
+  await removeTemporaryData(services);
 }

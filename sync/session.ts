@@ -150,7 +150,10 @@ export function createSession(services: Services): Session {
         await sessionStore.commit({ isDeletionRequested: true });
       }
 
-      await deleteAccount(journal.api).catch((error: unknown) => {
+      await deleteAccount(journal.api).catch(async (error: unknown) => {
+        if (hasErrorCode(error, "rate_limited", "invalid_request")) {
+          await sessionStore.commit({ isDeletionRequested: false });
+        }
         if (!hasErrorCode(error, "unauthenticated")) {
           throw error;
         }

@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import noop from "lodash/noop";
 import { RequestError } from "../api/requestError";
 import type { NetworkMonitor } from "../services/networkMonitor";
 import { isAwaitingAnalysis } from "../utils/entryStatus";
@@ -81,6 +82,14 @@ export function createSyncEngine(dependencies: JournalDependencies, networkMonit
     });
   }
 
+  /** iOS reports no network change that happens in the background. Rejects when the phone really is offline. */
+  async function detectMissedReconnect(): Promise<void> {
+    if (isRunning && !syncStatusStore.getState().isOnline) {
+      await pullNextPage(dependencies);
+      syncStatusStore.setState({ isOnline: true });
+    }
+  }
+
   function resumeSync(): Promise<void> {
     pollCount = 0;
     return runPass(async () => {
@@ -109,6 +118,9 @@ export function createSyncEngine(dependencies: JournalDependencies, networkMonit
       pollCount = 0;
       return runPass(exchangeChanges);
     },
-    resume: resumeSync,
+    async resume() {
+      await mutex.runExclusive(detectMissedReconnect).catch(noop);
+      await resumeSync();
+    },
   };
 }

@@ -23,7 +23,7 @@ export type LocalEntry = Omit<Entry, "userId" | "failReason" | "revision" | "cre
 };
 
 /** An entry that the athlete deleted, kept until the server confirms. It holds none of the entry's content. */
-export type Deletion = Pick<LocalEntry, "id" | "recordedAt" | "audioLocalPath"> & { kind: "deletion" };
+export type Deletion = Pick<LocalEntry, "id" | "recordedAt"> & { kind: "deletion" };
 
 /** The stages of one recording. They share a storage key, so each transition is a single atomic write. */
 export type JournalRecord = Draft | LocalEntry | Deletion;

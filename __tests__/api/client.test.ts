@@ -1,6 +1,7 @@
 import { expect, it, jest } from "@jest/globals";
 import { getAccount } from "../../api/account";
 import { createApiClient } from "../../api/client";
+import { downloadAudio } from "../../api/entries";
 import { FakeApi } from "../../dev/fakeApi/FakeApi";
 
 const BASE_URL = "http://api.warmdown.test";
@@ -37,6 +38,14 @@ it("times out while the response body is stalled", async () => {
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(await errorCode).toBe("timeout");
+});
+
+it("rejects an audio download that is shorter than its Content-Length", async () => {
+  const fetch = async () => new Response(new Uint8Array(10), { headers: { "Content-Length": "20" } });
+
+  const download = downloadAudio(createApiClient({ baseUrl: BASE_URL, fetch }), "entry");
+
+  await expect(download).rejects.toMatchObject({ code: "unreachable" });
 });
 
 it.each([

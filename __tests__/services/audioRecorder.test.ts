@@ -1,6 +1,7 @@
 import { expect, it, jest } from "@jest/globals";
 import { renderHook } from "@testing-library/react-native";
-import { getRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from "expo-audio";
+import { getRecordingPermissionsAsync, setAudioModeAsync, setIsAudioActiveAsync, useAudioRecorder } from "expo-audio";
+import { Platform } from "react-native";
 import { useDeviceAudioRecorder } from "../../services/audioRecorder";
 
 jest.mock("expo-audio", () => ({
@@ -9,6 +10,7 @@ jest.mock("expo-audio", () => ({
   IOSOutputFormat: { MPEG4AAC: "aac " },
   getRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
 }));
 
 const nativeRecorder = {
@@ -16,12 +18,12 @@ const nativeRecorder = {
   prepareToRecordAsync: jest.fn(),
   record: jest.fn(),
   stop: jest.fn(),
-  release: jest.fn(),
-  getStatus: () => ({ isRecording: false, durationMillis: 1_200 }),
+  isRecording: true,
+  getStatus: () => ({ durationMillis: 1_200 }),
 };
 
-function renderRecorder() {
-  useAudioRecorder.mockReturnValue(nativeRecorder);
+function renderRecorder(overrides = {}) {
+  useAudioRecorder.mockReturnValue({ ...nativeRecorder, ...overrides });
   return renderHook(() => useDeviceAudioRecorder()).result.current;
 }
 
@@ -48,6 +50,18 @@ it("stops a recorder that fails to start, so that it can be prepared again", asy
   expect(nativeRecorder.stop).toHaveBeenCalledTimes(1);
 });
 
+it("rejects when the recorder silently fails to start", async () => {
+  await expect(renderRecorder({ isRecording: false }).startRecording()).rejects.toThrow("recorder did not start");
+});
+
+it("deactivates the audio session after a recording on iOS only", async () => {
+  const recording = await renderRecorder().startRecording();
+
+  await recording.stop();
+
+  expect(setIsAudioActiveAsync.mock.calls).toEqual(Platform.select({ ios: [[false]], android: [] }));
+});
+
 it("enables recording together with playback in silent mode", async () => {
   await renderRecorder().startRecording();
 
@@ -59,7 +73,7 @@ it("enables recording together with playback in silent mode", async () => {
 it("reports silence when the recorder gives no metering value", async () => {
   const recording = await renderRecorder().startRecording();
 
-  expect(recording.getStatus()).toEqual({ isRecording: false, durationMs: 1_200, levelDb: -160 });
+  expect(recording.getStatus()).toEqual({ isRecording: true, durationMs: 1_200, levelDb: -160 });
 });
 
 it("resolves to the file's URI on stop", async () => {

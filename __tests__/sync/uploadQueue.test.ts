@@ -62,6 +62,17 @@ describe("uploading", () => {
     },
   );
 
+  it("resumes when the network is back and the monitor has not reported it", async () => {
+    const journal = await startMemberJournal();
+    setAirplaneMode(journal.phone, true);
+    const id = await saveEntry(journal);
+    journal.fakeApi.setFault(null);
+
+    await journal.syncEngine.resume();
+
+    expect(journal.fakeApi.member.audio.has(id)).toBe(true);
+  });
+
   it("fails with audio_missing when the local file is gone", async () => {
     const journal = await startMemberJournal();
     setAirplaneMode(journal.phone, true);

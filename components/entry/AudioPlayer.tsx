@@ -19,7 +19,7 @@ const FLAT_LEVELS = Array.from({ length: 40 }, () => 0);
 type AudioPlayerProps = { entry: LocalEntry };
 
 export function AudioPlayer({ entry }: AudioPlayerProps): ReactElement {
-  const { isPlaying, positionSec, toggleAction } = usePlayback(entry);
+  const { isPlaying, positionSec, toggleAction, error } = usePlayback(entry);
   const levels = entry.waveform?.map((percent) => percent / 100) ?? FLAT_LEVELS;
 
   return (
@@ -40,7 +40,7 @@ export function AudioPlayer({ entry }: AudioPlayerProps): ReactElement {
           {formatDuration(positionSec > 0 ? positionSec : entry.durationSec)}
         </Text>
       </View>
-      {toggleAction.error && <Notice {...toggleAction.error} />}
+      {error && <Notice {...error} />}
     </>
   );
 }

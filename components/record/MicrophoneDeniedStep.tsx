@@ -1,6 +1,7 @@
 import { openSettings } from "expo-linking";
 import MicOff from "lucide-react-native/icons/mic-off";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { Permission } from "../../hooks/usePermission";
 import { Button } from "../ui/Button";
@@ -19,6 +20,8 @@ type MicrophoneDeniedStepProps = { microphone: Permission };
 
 export function MicrophoneDeniedStep({ microphone }: MicrophoneDeniedStepProps): ReactElement {
   const settingsAction = useAsyncAction(openSettings, SETTINGS_ERROR);
+  // Android also reports `blocked` after a dismissed dialog, or with "Ask every time", until the app asks again.
+  const canAskAgain = microphone.state === "denied" || Platform.OS === "android";
 
   return (
     <Screen
@@ -26,14 +29,14 @@ export function MicrophoneDeniedStep({ microphone }: MicrophoneDeniedStepProps):
       footer={
         <>
           <Button label="Open Settings" onPress={settingsAction.run} />
-          {microphone.state === "denied" && <Button tone="neutral" label="Ask me again" onPress={microphone.request} />}
+          {canAskAgain && <Button tone="neutral" label="Ask me again" onPress={microphone.request} />}
         </>
       }
     >
       <EmptyState
         illustration={<IconBadge icon={MicOff} size={64} />}
         title="Warmdown needs your microphone"
-        message="Entries are spoken, so there is no entry without it. It is on only while you record."
+        message="Entries are spoken, so you can't log one without it. It's on only while you record."
       />
       {settingsAction.error && <Notice {...settingsAction.error} />}
     </Screen>

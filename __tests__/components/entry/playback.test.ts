@@ -1,6 +1,6 @@
 import { expect, it, jest } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
-import { launchApp, pressControl } from "../../support/app";
+import { launchApp, pressControl, setAppState } from "../../support/app";
 import { AUDIO } from "../../support/entries";
 import { openEntry } from "../../support/entryScreen";
 import { createSignedInPhone, setAirplaneMode } from "../../support/phone";
@@ -28,6 +28,16 @@ it("downloads a restored entry's audio when it is played", async () => {
 
   expect([...phone.audioFileStore.files.values()]).toEqual([AUDIO]);
   expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+it("pauses when the app returns to the foreground", async () => {
+  await openEntry();
+  await pressControl("Play recording");
+  player.pause.mockClear();
+
+  await setAppState("active");
+
+  expect(player.pause).toHaveBeenCalledTimes(1);
 });
 
 it("reports a failed download", async () => {
