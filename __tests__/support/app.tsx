@@ -1,7 +1,7 @@
 import { jest } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { ServicesContext } from "../../context/ServicesContext";
 
 const appStateListeners = new Set();
@@ -44,6 +44,10 @@ export async function setAppState(state) {
 export async function pressControl(name, role = "button") {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
+}
+
+export function pressTab(name) {
+  return pressControl(name, Platform.select({ ios: "button", android: "tab" }));
 }
 
 export async function enterText(label, text) {

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import Slider from "@react-native-community/slider";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { advanceTime, pressControl } from "./app";
 
 export async function startRecording() {
@@ -13,8 +14,12 @@ export async function recordAudio(durationMs = 5_000) {
   await pressControl("Stop recording");
 }
 
+export function getSlider(label) {
+  return within(screen.getByLabelText(label)).UNSAFE_getByType(Slider);
+}
+
 export function setSlider(label, value) {
-  fireEvent(screen.getByLabelText(label), "valueChange", value);
+  fireEvent(getSlider(label), "valueChange", value);
 }
 
 export function rateWellbeing() {

@@ -31,7 +31,7 @@ export function ProviderButtons(): ReactElement | null {
       <View style={styles.separator}>
         <View style={styles.line} />
         {signInAction.isBusy && <Spinner />}
-        <Text aria-live="polite" variant="secondary" color="textTertiary">
+        <Text accessibilityLiveRegion="polite" variant="secondary" color="textTertiary">
           {signInAction.isBusy ? "Signing you in" : "or"}
         </Text>
         <View style={styles.line} />

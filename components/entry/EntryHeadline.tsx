@@ -7,6 +7,7 @@ import { formatLocalTime } from "../../utils/dates";
 import { getSport } from "../../utils/sports";
 import { SectionLabel } from "../ui/SectionLabel";
 import { Text } from "../ui/Text";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 type EntryHeadlineProps = { entry: LocalEntry; text: string; label?: string };
 
@@ -17,12 +18,12 @@ export function EntryHeadline({
 }: EntryHeadlineProps): ReactElement {
   const overline = [getSport(entry.sportId).name, ENTRY_TYPE_DETAILS[entry.type].label, label].join(" · ");
 
+  useAnnouncement(text);
+
   return (
     <View style={styles.headline}>
       <SectionLabel color="accent">{overline}</SectionLabel>
-      <Text aria-live="polite" variant="learning">
-        {text}
-      </Text>
+      <Text variant="learning">{text}</Text>
     </View>
   );
 }

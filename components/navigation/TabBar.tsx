@@ -4,11 +4,14 @@ import NotebookText from "lucide-react-native/icons/notebook-text";
 import UserRound from "lucide-react-native/icons/user-round";
 import Wind from "lucide-react-native/icons/wind";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors, spacing } from "../../constants/theme";
+import { Platform, StyleSheet, View } from "react-native";
+import { colors, MAX_FIXED_FONT_SCALE, spacing } from "../../constants/theme";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+
+/** iOS has no trait for the `tab` role, so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const TABS = [
   { routeName: "journal", label: "Journal", icon: NotebookText, selectedColor: "accent" },
@@ -29,13 +32,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
             style={styles.tab}
           >
             <Icon icon={icon} color={color} size={24} />
-            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.3}>
+            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {label}
             </Text>
           </Touchable>

@@ -1,5 +1,6 @@
 import Slider from "@react-native-community/slider";
 import { selectionAsync } from "expo-haptics";
+import clamp from "lodash/clamp";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { RatingScale } from "../../constants/ratings";
@@ -35,6 +36,10 @@ export function RatingSlider({ scale, value, onChange, isClearable = false }: Ra
     }
   }
 
+  function stepValue(step: number): void {
+    changeValue(value === null ? thumbValue : clamp(value + step, 1, scale.maximum));
+  }
+
   return (
     <View>
       <View aria-hidden style={[styles.row, styles.titleRow]}>
@@ -49,25 +54,36 @@ export function RatingSlider({ scale, value, onChange, isClearable = false }: Ra
 
       <View style={styles.row}>
         <View style={styles.track}>
-          <Slider
-            accessibilityLabel={scale.label}
-            accessibilityValue={{ text: valueText }}
+          {/* The native slider does not pass VoiceOver's adjustments on, so this view is the accessible control. */}
+          <View
+            accessible
+            accessibilityRole="adjustable"
+            aria-label={scale.label}
+            aria-valuemin={1}
+            aria-valuemax={scale.maximum}
             aria-valuenow={thumbValue}
             aria-valuetext={valueText}
-            minimumValue={1}
-            maximumValue={scale.maximum}
-            step={1}
-            tapToSeek
-            thumbSize={26}
-            value={thumbValue}
-            onValueChange={changeValue}
-            // A touch that leaves the thumb where it rests changes no value, and is reported only here.
-            onSlidingComplete={changeValue}
-            minimumTrackTintColor={isSet ? colors.accent : colors.outline}
-            maximumTrackTintColor={colors.outline}
-            thumbTintColor={isSet ? colors.textPrimary : colors.textTertiary}
-            style={styles.slider}
-          />
+            accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+            onAccessibilityAction={({ nativeEvent }) => stepValue(nativeEvent.actionName === "increment" ? 1 : -1)}
+          >
+            <View aria-hidden>
+              <Slider
+                minimumValue={1}
+                maximumValue={scale.maximum}
+                step={1}
+                tapToSeek
+                thumbSize={26}
+                value={thumbValue}
+                onValueChange={changeValue}
+                // A touch that leaves the thumb where it rests changes no value, and is reported only here.
+                onSlidingComplete={changeValue}
+                minimumTrackTintColor={isSet ? colors.accent : colors.outline}
+                maximumTrackTintColor={colors.outline}
+                thumbTintColor={isSet ? colors.textPrimary : colors.textTertiary}
+                style={styles.slider}
+              />
+            </View>
+          </View>
           <View aria-hidden style={[styles.row, styles.endLabels]}>
             <Text variant="caption" color="textTertiary">
               {scale.lowLabel}

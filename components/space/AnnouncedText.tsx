@@ -1,16 +1,14 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo } from "react-native";
+import type { ReactElement } from "react";
 import type { TextVariant } from "../../constants/theme";
 import { Text } from "../ui/Text";
+import { useAnnouncement } from "../ui/useAnnouncement";
 import { Fade } from "./Fade";
 
 type AnnouncedTextProps = { text: string; variant: TextVariant; lifetimeMs?: number };
 
 /** Fades in each new `text`, and has the screen reader speak it. */
 export function AnnouncedText({ text, variant, lifetimeMs }: AnnouncedTextProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
 
   return (
     <Fade key={text} lifetimeMs={lifetimeMs}>

@@ -1,14 +1,13 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { radii, spacing, tones, type Tone } from "../../constants/theme";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 type NoticeProps = { title: string; message?: string; tone?: Tone; action?: ReactNode };
 
 export function Notice({ title, message = "", tone = "danger", action }: NoticeProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={[styles.notice, tones[tone].surface]}>

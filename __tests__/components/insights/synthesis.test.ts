@@ -1,7 +1,7 @@
 import { describe, expect, it, jest } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 import { createDrop, createSynthesis } from "../../../dev/fakeApi/synthesisFixtures";
-import { advanceTime, launchApp, pressControl, relaunchApp, setAppState } from "../../support/app";
+import { advanceTime, launchApp, pressControl, pressTab, relaunchApp, setAppState } from "../../support/app";
 import { createPhoneWithDrop, createPhoneWithEntries, listDailyEntries, WEEK_SUMMARY } from "../../support/insights";
 import { setAirplaneMode } from "../../support/phone";
 
@@ -91,10 +91,10 @@ describe("requesting syntheses", () => {
   it("repeats when the tab gains focus", async () => {
     const { phone } = await createPhoneWithDrop();
     await launchApp(phone, "/insights");
-    await pressControl("Journal", "tab");
+    await pressTab("Journal");
     phone.fakeApi.member.syntheses.week = createSynthesis({ summary: "A newer summary." });
 
-    await pressControl("Insights", "tab");
+    await pressTab("Insights");
 
     expect(screen.getByText("A newer summary.")).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe("requesting syntheses", () => {
     await launchApp(phone);
     phone.fakeApi.setFault({ type: "delay", delayMs: 2_000 }, "updateUser");
     await relaunchApp(phone);
-    await pressControl("Insights", "tab");
+    await pressTab("Insights");
     phone.fakeApi.member.syntheses.week = createSynthesis({ summary: "A newer summary." });
 
     await advanceTime(2_000);

@@ -2,7 +2,7 @@ import { describe, expect, it } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 import { MEMBER_ID } from "../../../dev/fakeApi/FakeApi";
 import { createApplicantPhone, createApplication, getHeading } from "../../support/access";
-import { advanceTime, enterText, launchApp, pressControl } from "../../support/app";
+import { advanceTime, enterText, launchApp, pressControl, pressTab } from "../../support/app";
 import { createSignedInPhone, setAirplaneMode } from "../../support/phone";
 import { recordEntry } from "../../support/recording";
 
@@ -36,7 +36,7 @@ async function openProfileWithData({ isOffline = false } = {}) {
   await recordEntry();
   await advanceTime(1_000);
   await pressControl("Back");
-  await pressControl("Profile", "tab");
+  await pressTab("Profile");
   return phone;
 }
 

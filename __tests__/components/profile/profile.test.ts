@@ -2,7 +2,7 @@ import { describe, expect, it, jest } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 import { addDays } from "../../../utils/dates";
 import { choosePickerValue, chooseSport, getHeading } from "../../support/access";
-import { enterText, launchApp, pressControl, setAppState } from "../../support/app";
+import { enterText, launchApp, pressControl, pressTab, setAppState } from "../../support/app";
 import { TODAY } from "../../support/clock";
 import { createSignedInPhone } from "../../support/phone";
 import { recordEntry } from "../../support/recording";
@@ -49,7 +49,7 @@ describe("founding progress", () => {
   it("leaves the journal working after it lapses", async () => {
     const phone = await openProfile({ windowDay: 45, dayCount: 29 });
     await advanceToNextDay();
-    await pressControl("Journal", "tab");
+    await pressTab("Journal");
 
     await recordEntry();
 

@@ -4,7 +4,7 @@ import { launchApp, pressControl } from "../../support/app";
 import { TODAY } from "../../support/clock";
 import { addServerEntry } from "../../support/entries";
 import { createSignedInPhone } from "../../support/phone";
-import { rateWellbeing, recordAudio, setSlider } from "../../support/recording";
+import { getSlider, rateWellbeing, recordAudio, setSlider } from "../../support/recording";
 
 async function openWellbeingStep(earlierEntry?) {
   const phone = await createSignedInPhone();
@@ -34,9 +34,18 @@ it("disables saving until all four ratings are set", async () => {
 it("takes a touch on the resting thumb as the middle value", async () => {
   await openWellbeingStep();
 
-  fireEvent(screen.getByLabelText("Soreness"), "slidingComplete", 3);
+  fireEvent(getSlider("Soreness"), "slidingComplete", 3);
 
   expect(screen.getByLabelText("Soreness")).toHaveAccessibilityValue({ text: "3 · Noticeable" });
+});
+
+it("steps a rating with a screen reader's gesture", async () => {
+  await openWellbeingStep();
+  setSlider("Soreness", 3);
+
+  fireEvent(screen.getByLabelText("Soreness"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+
+  expect(screen.getByLabelText("Soreness")).toHaveAccessibilityValue({ text: "4 · Sore" });
 });
 
 it("saves the entry with its ratings and leaves untouched optional values empty", async () => {

@@ -4,7 +4,7 @@ import { impactAsync } from "expo-haptics";
 import { useKeepAwake } from "expo-keep-awake";
 import { ADJUSTMENTS } from "../../../constants/spaceContent";
 import { FakeApi } from "../../../dev/fakeApi/FakeApi";
-import { advanceTime, launchApp, pressControl } from "../../support/app";
+import { advanceTime, launchApp, pressControl, pressTab } from "../../support/app";
 import { createSignedInPhone } from "../../support/phone";
 
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
@@ -106,7 +106,7 @@ describe("Reset", () => {
     const storedValues = new Map(phone.keyValueStorage.values);
     const requestLog = [...phone.fakeApi.requestLog];
 
-    await pressControl("Space", "tab");
+    await pressTab("Space");
     await pressControl(/^Reset/);
     await pressControl(ADJUSTMENTS[1]);
     await advanceTime(6_000);
