@@ -1,4 +1,8 @@
 import Table from "cli-table3";
+import { chunk } from "lodash-es";
+
+/** The layout time of one table grows with the square of its row count. */
+const ROWS_PER_TABLE = 100;
 
 /** Terminal escape sequences, line breaks and text direction overrides. */
 const CONTROL_CHARACTER_PATTERN = /[\p{Control}\p{Bidi_Control}\p{Line_Separator}\p{Paragraph_Separator}]/gu;
@@ -13,13 +17,17 @@ type Column<Row> = {
 export function formatTable<Row>(rows: Row[], columns: Column<Row>[], emptyMessage: string): string {
   if (rows.length === 0) return emptyMessage;
 
-  const table = new Table({
-    head: columns.map(({ heading }) => heading),
-    style: { head: [], border: [], compact: true },
-  });
-  for (const row of rows) table.push(columns.map((column) => formatCell(row, column)));
+  const tables = chunk(rows, ROWS_PER_TABLE).map((tableRows) => {
+    const table = new Table({
+      head: columns.map(({ heading }) => heading),
+      style: { head: [], border: [], compact: true },
+    });
+    for (const row of tableRows) table.push(columns.map((column) => formatCell(row, column)));
 
-  return table.toString();
+    return table.toString();
+  });
+
+  return tables.join("\n");
 }
 
 /** JSON.stringify escapes only the ASCII controls. The rest are escaped here, which leaves the parsed value unchanged. */
