@@ -22,4 +22,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 120_000 };
+// With an empty cache, the first screen test of each platform also compiles the whole app.
+module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 400_000 };

@@ -9,6 +9,8 @@ test("keeps an offline entry as recorded across a reload, and analyses it once b
 }) => {
   // A phone has the app's code installed, so the bundle stays available while the network is off.
   await context.route(`${WEB_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  // Chromium treats a fulfilled page as a public site, which needs this permission to reach the local server.
+  await context.grantPermissions(["local-network-access"]);
   await signIn(page, await createMember());
   await context.setOffline(true);
   await recordEntry(page);
