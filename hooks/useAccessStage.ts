@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import { useSession, useSessionState } from "../context/SessionContext";
 
-export type AccessStage = "signedOut" | "applicant" | "onboarding" | "member";
+type AccessStage = "signedOut" | "applicant" | "onboarding" | "member";
 
 export function useAccessStage(): AccessStage {
   const isSignedIn = useStore(useSession().activeJournalStore, (journal) => journal !== null);

@@ -10,7 +10,7 @@ import { getPeriodRange, listEntriesInRange } from "./periods";
 
 export type PeriodDay = { date: string; entries: LocalEntry[] };
 
-export type PeriodEntries = {
+type PeriodEntries = {
   entries: LocalEntry[];
   /** The entries of the equally long period before. */
   previousEntries: LocalEntry[];

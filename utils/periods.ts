@@ -6,7 +6,7 @@ import type { LocalEntry } from "../types/journal";
 import { addDays, formatDate } from "./dates";
 
 /** Both dates are included. */
-export type DateRange = { startDate: string; endDate: string };
+type DateRange = { startDate: string; endDate: string };
 
 export function getPeriodRange(period: SynthesisPeriod, endDate: string): DateRange {
   return { startDate: addDays(endDate, 1 - PERIODS[period].dayCount), endDate };

@@ -3,7 +3,7 @@ import path from "node:path";
 const databaseUrl = new URL(process.env.DATABASE_URL ?? "mysql://root@127.0.0.1:3306");
 databaseUrl.pathname = "/warmdown_browser_test";
 
-export const SERVER_PORT = 4100;
+const SERVER_PORT = 4100;
 export const WEB_PORT = 8181;
 export const SERVER_URL = `http://localhost:${SERVER_PORT}`;
 export const WEB_URL = `http://localhost:${WEB_PORT}`;

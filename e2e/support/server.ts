@@ -10,7 +10,7 @@ export function createEmail() {
 }
 
 /** An HTTP client for the server that throws on any error status. */
-export function createApi(sessionToken = "") {
+function createApi(sessionToken = "") {
   return request.newContext({
     baseURL: SERVER_URL,
     failOnStatusCode: true,
