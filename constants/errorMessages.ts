@@ -45,7 +45,7 @@ export const ERROR_MESSAGES: Record<FailReason, ErrorMessage> = {
   },
   cohort_full: {
     title: "This cohort is full",
-    message: "All 15 places are taken. Apply, and we will email you when the next cohort opens.",
+    message: "All 15 places are taken. Apply, and we'll email you when the next cohort opens.",
   },
 
   entry_deleted: { title: "That entry was deleted", message: "It was removed on another phone." },

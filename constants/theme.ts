@@ -49,6 +49,9 @@ export const radii = { control: 12, card: 14, sheet: 20, round: 999 } as const;
 
 export const sizes = { touchTarget: 44, control: 52 } as const;
 
+/** The font scale limit of text that does not scroll or cannot wrap, such as headers and tabs. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
+
 export const fonts = {
   regular: "Inter_400Regular",
   semibold: "Inter_600SemiBold",

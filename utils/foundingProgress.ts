@@ -47,6 +47,9 @@ function describeRemainingDays({ entries, today }: FoundingInput, windowEnd: str
   if (missingDayCount > availableDayCount) {
     return `Too few days remain to reach ${REQUIRED_ACTIVE_DAYS} by ${endDate}. Your beta access carries on, and every day still counts towards the Space.`;
   }
+  if (today === windowEnd) {
+    return "Log an entry today for lifetime access. A rest or rehab day counts too, as a recovery entry.";
+  }
   return `Log ${formatCount(missingDayCount, "more day", "more days")} by ${endDate} for lifetime access. Rest and rehab days count too, as recovery entries.`;
 }
 
@@ -62,6 +65,10 @@ export function getFoundingProgress(input: FoundingInput): FoundingProgress {
   const dayCount = countFoundingDays(input, { start: windowStart, end: windowEnd });
   const countText = `${dayCount} of ${REQUIRED_ACTIVE_DAYS} active days`;
   const message = describeRemainingDays(input, windowEnd, dayCount);
+
+  if (dayCount === REQUIRED_ACTIVE_DAYS) {
+    return { status: "in_progress", dayCount, headline: `${countText} · waiting to upload`, message };
+  }
 
   // The date decides, because the stored status is stale when the window ends while the phone is offline.
   const daysLeft = countDaysBetween(input.today, windowEnd);

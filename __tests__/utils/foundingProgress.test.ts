@@ -1,4 +1,6 @@
 import { describe, expect, it } from "@jest/globals";
+import { range } from "lodash";
+import { addDays } from "../../utils/dates";
 import { getFoundingProgress } from "../../utils/foundingProgress";
 
 function getProgress({ today, foundingDayCount, activeDayCount = foundingDayCount, entryDates = [] }) {
@@ -44,7 +46,15 @@ describe("getFoundingProgress", () => {
   it("asks for the last missing day on the last date", () => {
     const { message } = getProgress({ today: "2027-02-14", foundingDayCount: 29 });
 
-    expect(message).toMatch(/^Log 1 more day by 14 February/);
+    expect(message).toMatch(/^Log an entry today/);
+  });
+
+  it("does not report a lapse while the 30th day is waiting to upload", () => {
+    const entryDates = range(30).map((dayIndex) => addDays("2027-02-14", -dayIndex));
+
+    const { headline } = getProgress({ today: "2027-02-15", foundingDayCount: 29, entryDates });
+
+    expect(headline).toBe("30 of 30 active days · waiting to upload");
   });
 
   it("does not ask for more days than remain", () => {

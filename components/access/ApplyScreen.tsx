@@ -50,7 +50,7 @@ export function ApplyScreen(): ReactElement {
         </>
       }
     >
-      <ScreenIntro title="Apply for the beta" message="We bring athletes in 15 at a time." />
+      <ScreenIntro title="Apply for the beta" message="Athletes join in cohorts of 15." />
 
       <FieldGroup>
         <DisplayNameField field={form.getField("displayName")} />

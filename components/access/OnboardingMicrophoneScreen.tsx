@@ -8,7 +8,6 @@ import { spacing } from "../../constants/theme";
 import { useServices } from "../../context/ServicesContext";
 import { useSession } from "../../context/SessionContext";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useIsCompactHeight } from "../../hooks/useIsCompactHeight";
 import { isPermissionRefused } from "../../utils/permission";
 import { Button } from "../ui/Button";
 import { FeatureRow } from "../ui/FeatureRow";
@@ -17,6 +16,7 @@ import { Screen } from "../ui/Screen";
 import { ScreenIntro } from "../ui/ScreenIntro";
 import { Text } from "../ui/Text";
 import { Waveform } from "../ui/Waveform";
+import { useIsCompactHeight } from "../ui/useIsCompactHeight";
 import { OnboardingHeader } from "./OnboardingHeader";
 
 const ILLUSTRATION_LEVELS = [

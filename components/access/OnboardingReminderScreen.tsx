@@ -30,7 +30,7 @@ export function OnboardingReminderScreen(): ReactElement {
     >
       <ScreenIntro
         title="One quiet nudge"
-        message="Your phone will ask to allow notifications. We send only this one."
+        message="Your phone will ask about notifications. This is the only one we send."
       />
       <ReminderTimeField time={time} onChange={setTime} />
     </Screen>

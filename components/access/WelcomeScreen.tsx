@@ -7,7 +7,6 @@ import { StyleSheet, View } from "react-native";
 import { fonts, spacing } from "../../constants/theme";
 import { useSession } from "../../context/SessionContext";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useIsCompactHeight } from "../../hooks/useIsCompactHeight";
 import type { SessionState } from "../../stores/sessionStore";
 import { Button } from "../ui/Button";
 import { FeatureRow } from "../ui/FeatureRow";
@@ -15,6 +14,7 @@ import { Logo } from "../ui/Logo";
 import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
+import { useIsCompactHeight } from "../ui/useIsCompactHeight";
 
 export function WelcomeScreen(): ReactElement {
   const { sessionStore } = useSession();

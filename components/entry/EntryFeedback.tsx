@@ -12,12 +12,12 @@ import { SuggestionsCard } from "./SuggestionsCard";
 type EntryFeedbackProps = { entry: LocalEntry };
 
 export function EntryFeedback({ entry }: EntryFeedbackProps): ReactElement {
-  const { id, status, failReason, insight } = entry;
+  const { id, status, failReason, insight, transcriptEdited } = entry;
 
   if (status !== "analysed" || insight === null) {
     return (
       <>
-        <EntryHeadline entry={entry} text="Saved. This day counts." />
+        <EntryHeadline entry={entry} text={transcriptEdited ? "Your changes are saved." : "Saved. This day counts."} />
         {failReason === null ? <ProgressCard entry={entry} /> : <FailureNotice entryId={id} reason={failReason} />}
       </>
     );

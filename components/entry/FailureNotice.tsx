@@ -3,8 +3,7 @@ import { getFailureMessage } from "../../constants/errorMessages";
 import { useJournal } from "../../context/MemberContext";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { FailReason } from "../../types/journal";
-import { Button } from "../ui/Button";
-import { Notice } from "../ui/Notice";
+import { RetryNotice } from "../ui/RetryNotice";
 
 type FailureNoticeProps = { entryId: string; reason: FailReason };
 
@@ -12,9 +11,6 @@ export function FailureNotice({ entryId, reason }: FailureNoticeProps): ReactEle
   const retryAction = useAsyncAction(useJournal().retryEntry);
 
   return (
-    <Notice
-      {...(retryAction.error ?? getFailureMessage(reason))}
-      action={<Button tone="neutral" label="Try again" onPress={() => retryAction.run(entryId)} />}
-    />
+    <RetryNotice error={retryAction.error ?? getFailureMessage(reason)} onRetry={() => retryAction.run(entryId)} />
   );
 }

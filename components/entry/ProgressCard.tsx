@@ -56,7 +56,7 @@ export function ProgressCard({ entry }: ProgressCardProps): ReactElement {
       {isOnline && isRetrying && (
         <View>
           <Text variant="secondary" color="textSecondary">
-            This is taking longer than usual. We will try again shortly.
+            This is taking longer than usual. We&apos;ll try again shortly.
           </Text>
           <TextButton label="Try now" align="flex-start" onPress={syncEngine.resume} />
         </View>

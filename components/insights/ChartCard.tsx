@@ -59,6 +59,6 @@ export function ChartCard({ days, drops }: ChartCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 0 },
-  headline: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  caption: { flex: 1 },
+  headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
+  caption: { flexShrink: 1 },
 });

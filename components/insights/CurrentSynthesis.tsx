@@ -5,12 +5,12 @@ import { useJournalState, useSyncStatus } from "../../context/MemberContext";
 import type { SynthesisQuery } from "../../hooks/insights/useSynthesis";
 import { hasPendingChanges } from "../../sync/synthesisCache";
 import { formatDateRange } from "../../utils/periods";
+import { RetryNotice } from "../ui/RetryNotice";
 import { Skeleton } from "../ui/Skeleton";
 import { EntryCountMeter } from "./EntryCountMeter";
 import { describeEntryCount, describeEntryThreshold } from "./insightsText";
 import { MessageCard } from "./MessageCard";
 import { PatternsCard } from "./PatternsCard";
-import { RetryNotice } from "./RetryNotice";
 import { SynthesisCard } from "./SynthesisCard";
 
 const OFFLINE_MESSAGE = {

@@ -22,7 +22,7 @@ export function EntryCountMeter({ entryCount, requiredCount }: EntryCountMeterPr
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: "row", gap: spacing.xs },
+  meter: { flexDirection: "row", gap: spacing.xs, paddingVertical: spacing.xs },
   slot: {
     alignItems: "center",
     justifyContent: "center",

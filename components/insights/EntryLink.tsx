@@ -23,11 +23,15 @@ export function EntryLink({ entryId, showsTime }: EntryLinkProps): ReactElement 
 
   const weekday = formatPeriodDate(entry.localDate, "dddd");
   const time = showsTime ? ` ${formatLocalTime(entry.recordedAt)}` : "";
-  const activity = entry.type === "competition" ? getSport(entry.sportId).competitionTerm : entry.type;
+  const activities = {
+    training: "training",
+    competition: getSport(entry.sportId).competitionTerm,
+    recovery: "recovery entry",
+  };
 
   return (
     <TextButton
-      label={`Open ${weekday}'s${time} ${activity}`}
+      label={`Open ${weekday}'s${time} ${activities[entry.type]}`}
       trailingIcon={ChevronRight}
       align="flex-start"
       onPress={() => router.navigate(`/entry/${entryId}`)}

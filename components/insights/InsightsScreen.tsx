@@ -1,16 +1,14 @@
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useMemo, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import type { SynthesisPeriod } from "../../api/types";
 import { PERIODS } from "../../constants/insights";
-import { spacing } from "../../constants/theme";
 import { useJournalState } from "../../context/MemberContext";
 import { useSynthesis } from "../../hooks/insights/useSynthesis";
 import { useToday } from "../../hooks/useToday";
 import { formatDateRange, getPeriodRange } from "../../utils/periods";
 import { collectPeriodEntries } from "../../utils/periodStatistics";
-import { Card } from "../ui/Card";
+import { ListCard } from "../ui/ListCard";
 import { ListRow } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
 import { SegmentedControl } from "../ui/SegmentedControl";
@@ -57,14 +55,10 @@ export function InsightsScreen(): ReactElement {
         </>
       )}
       {journalEntries.length >= MIN_ENTRY_COUNT && (
-        <Card style={styles.linkCard}>
+        <ListCard>
           <ListRow icon={CalendarDays} label="Earlier weeks" onPress={() => router.navigate("/earlier-weeks")} />
-        </Card>
+        </ListCard>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  linkCard: { paddingVertical: spacing.xs },
-});

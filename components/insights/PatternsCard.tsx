@@ -2,9 +2,9 @@ import { Fragment, type ReactElement } from "react";
 import type { Synthesis } from "../../api/types";
 import { SYNTHESIS_HISTORY_DAY_COUNT } from "../../constants/insights";
 import { Card } from "../ui/Card";
+import { CardHeader } from "../ui/CardHeader";
 import { Divider } from "../ui/Divider";
 import { Text } from "../ui/Text";
-import { CardHeader } from "./CardHeader";
 import { MessageCard } from "./MessageCard";
 
 type PatternsCardProps = { patterns: Synthesis["patterns"] };
@@ -15,7 +15,7 @@ export function PatternsCard({ patterns }: PatternsCardProps): ReactElement {
       <MessageCard
         title="Patterns"
         headline="No clear pattern yet."
-        message="One appears only when it is unlikely to be chance. Rating your performance each time helps."
+        message="One appears only when it's unlikely to be chance. Rating your performance each time helps."
       />
     );
   }
@@ -30,7 +30,7 @@ export function PatternsCard({ patterns }: PatternsCardProps): ReactElement {
         </Fragment>
       ))}
       <Text variant="caption" color="textTertiary">
-        These go together in your entries. That does not prove that one causes the other.
+        These go together in your entries. That doesn&apos;t prove that one causes the other.
       </Text>
     </Card>
   );

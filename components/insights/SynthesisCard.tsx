@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import type { Synthesis } from "../../api/types";
 import { spacing } from "../../constants/theme";
 import { Card } from "../ui/Card";
+import { CardHeader } from "../ui/CardHeader";
 import { Divider } from "../ui/Divider";
 import { Text } from "../ui/Text";
 import { TextButton } from "../ui/TextButton";
-import { CardHeader } from "./CardHeader";
 import { DropRow } from "./DropRow";
 
 const COLLAPSED_DROP_COUNT = 3;

@@ -5,9 +5,9 @@ import { spacing } from "../../constants/theme";
 import { useEarlierWeeks } from "../../hooks/insights/useEarlierWeeks";
 import { useToday } from "../../hooks/useToday";
 import { formatDateRange } from "../../utils/periods";
+import { RetryNotice } from "../ui/RetryNotice";
 import { Skeleton } from "../ui/Skeleton";
 import { EmptyWeekList } from "./EmptyWeekList";
-import { RetryNotice } from "./RetryNotice";
 import { SynthesisCard } from "./SynthesisCard";
 
 export function WeekList(): ReactElement {

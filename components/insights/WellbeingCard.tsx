@@ -5,7 +5,7 @@ import { spacing } from "../../constants/theme";
 import type { LocalEntry } from "../../types/journal";
 import { getAverage } from "../../utils/periodStatistics";
 import { Card } from "../ui/Card";
-import { CardHeader } from "./CardHeader";
+import { CardHeader } from "../ui/CardHeader";
 import { WellbeingRow } from "./WellbeingRow";
 
 type WellbeingCardProps = { dayCount: number; entries: LocalEntry[]; previousEntries: LocalEntry[] };

@@ -46,17 +46,19 @@ export function WellbeingRow({ rating, average, previousAverage }: WellbeingRowP
         <Text variant="secondary" style={styles.label}>
           {label}
         </Text>
-        {change && (
-          <View style={styles.change}>
-            {change.icon && <Icon icon={change.icon} color={change.color} size={13} />}
-            <Text variant="captionStrong" color={change.color}>
-              {change.text}
-            </Text>
-          </View>
-        )}
-        <Text variant="heading" style={styles.average}>
-          {average.toFixed(1)}
-        </Text>
+        <View style={styles.values}>
+          {change && (
+            <View style={styles.change}>
+              {change.icon && <Icon icon={change.icon} color={change.color} size={13} />}
+              <Text variant="captionStrong" color={change.color}>
+                {change.text}
+              </Text>
+            </View>
+          )}
+          <Text variant="heading" style={styles.average}>
+            {average.toFixed(1)}
+          </Text>
+        </View>
       </View>
       <View style={styles.track}>
         <View style={[styles.bar, { width: getBarLength(average) }]} />
@@ -67,9 +69,10 @@ export function WellbeingRow({ rating, average, previousAverage }: WellbeingRowP
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  label: { flex: 1 },
-  change: { flexDirection: "row", alignItems: "center", marginRight: spacing.xs },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  label: { flexGrow: 1 },
+  values: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  change: { flexDirection: "row", alignItems: "center" },
   average: { fontVariant: ["tabular-nums"] },
   track: {
     justifyContent: "center",

@@ -8,10 +8,11 @@ import { Skeleton } from "../ui/Skeleton";
 import { TextButton } from "../ui/TextButton";
 
 /** Says why the list has no rows: no match, still loading, not yet restored, or no entries at all. */
-export function EmptyJournal(): ReactElement {
+export function EmptyJournal(): ReactElement | null {
   const { syncEngine } = useJournal();
   const { progress } = useAccount();
   const hasEntries = useJournalState((state) => state.entries.length > 0);
+  const hasDrafts = useJournalState((state) => state.drafts.length > 0);
   const isLoading = useJournalState((state) => state.status === "loading");
   const isRestoring = useSyncStatus((status) => !status.hasCaughtUp && progress.activeDayCount > 0);
   const canSync = useSyncStatus((status) => status.isOnline && status.failure === null);
@@ -35,10 +36,14 @@ export function EmptyJournal(): ReactElement {
       <EmptyState
         illustration={<IconBadge icon={CloudOff} size={64} />}
         title="Your journal is on its way"
-        message="Earlier entries appear as soon as we can reach them. You can record in the meantime."
+        message="Earlier entries appear once we can reach them. You can still record."
         action={<TextButton label="Try again" onPress={syncEngine.resume} />}
       />
     );
+  }
+
+  if (hasDrafts) {
+    return null;
   }
 
   return (

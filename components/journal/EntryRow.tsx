@@ -34,9 +34,7 @@ export const EntryRow = memo(function EntryRow({ entry }: EntryRowProps): ReactE
       <IconBadge icon={icon} />
       <View style={styles.body}>
         <View style={styles.titleRow}>
-          <Text variant="heading" numberOfLines={1} style={styles.sport}>
-            {getSport(entry.sportId).name}
-          </Text>
+          <Text variant="heading">{getSport(entry.sportId).name}</Text>
           <StatusChip status={entry.status} />
         </View>
         <Text variant="caption" color="textSecondary">
@@ -53,7 +51,12 @@ export const EntryRow = memo(function EntryRow({ entry }: EntryRowProps): ReactE
 const styles = StyleSheet.create({
   card: { flexDirection: "row", paddingVertical: spacing.md },
   body: { flex: 1 },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  sport: { flex: 1 },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
   summary: { marginTop: spacing.xs },
 });

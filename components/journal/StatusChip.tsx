@@ -6,7 +6,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import PenLine from "lucide-react-native/icons/pen-line";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radii, spacing, type ColorName } from "../../constants/theme";
+import { colors, MAX_FIXED_FONT_SCALE, radii, spacing, type ColorName } from "../../constants/theme";
 import type { LocalEntry } from "../../types/journal";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -29,7 +29,7 @@ export function StatusChip({ status }: StatusChipProps): ReactElement {
   return (
     <View style={[styles.chip, { backgroundColor: colors[fill] }]}>
       <Icon icon={icon} color={iconColor} size={13} />
-      <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {label}
       </Text>
     </View>

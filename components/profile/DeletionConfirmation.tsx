@@ -36,6 +36,7 @@ export function DeletionConfirmation({ onCancel }: DeletionConfirmationProps): R
       <Text color="textSecondary">{membership ? MEMBER_MESSAGE : APPLICANT_MESSAGE}</Text>
       <TextField
         label="Type DELETE to confirm"
+        placeholder="DELETE"
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"

@@ -4,6 +4,7 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 import Wind from "lucide-react-native/icons/wind";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Card } from "../ui/Card";
 import { CardHeader } from "../ui/CardHeader";
 import { Icon } from "../ui/Icon";
@@ -41,10 +42,13 @@ export function PrivacyScreen(): ReactElement {
     <Screen header={<NavigationHeader title="Your privacy" />}>
       <ScreenIntro title="What we keep, and where" message="Warmdown has no ads and no tracking." />
       {SECTIONS.map(({ icon, title, text }) => (
-        <Card key={title}>
-          <CardHeader title={title} color="accent" accessory={<Icon icon={icon} color="accent" size={18} />} />
-          <Text color="textSecondary">{text}</Text>
-        </Card>
+        // Focusable, because the screen has no control through which a keyboard or switch could scroll it.
+        <View key={title} accessible tabIndex={0}>
+          <Card>
+            <CardHeader title={title} color="accent" accessory={<Icon icon={icon} color="accent" size={18} />} />
+            <Text color="textSecondary">{text}</Text>
+          </Card>
+        </View>
       ))}
     </Screen>
   );

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { spacing } from "../../constants/theme";
-import { useIsCompactHeight } from "../../hooks/useIsCompactHeight";
 import type { MeterStore } from "../../stores/meterStore";
 import { Waveform } from "../ui/Waveform";
+import { useIsCompactHeight } from "../ui/useIsCompactHeight";
 
 type LiveWaveformProps = { meterStore: MeterStore };
 

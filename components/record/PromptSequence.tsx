@@ -2,10 +2,10 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
-import { colors, radii, sizes, spacing, typography } from "../../constants/theme";
-import { useIsCompactHeight } from "../../hooks/useIsCompactHeight";
+import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing, typography } from "../../constants/theme";
 import { Text } from "../ui/Text";
 import { TextButton } from "../ui/TextButton";
+import { useIsCompactHeight } from "../ui/useIsCompactHeight";
 
 const PROMPT_DURATION_MS = 20_000;
 const FADE_DURATION_MS = 500;
@@ -41,7 +41,7 @@ export function PromptSequence({ prompts }: PromptSequenceProps): ReactElement {
         entering={FadeIn.duration(FADE_DURATION_MS)}
         style={[styles.prompt, { minHeight: RESERVED_LINE_COUNT * typography[variant].lineHeight }]}
       >
-        <Text variant={variant} align="center">
+        <Text variant={variant} align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {prompts[promptIndex]}
         </Text>
       </Animated.View>

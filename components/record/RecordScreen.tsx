@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useAccount } from "../../context/MemberContext";
 import { useRecordFlow } from "../../hooks/record/useRecordFlow";
 import { MicrophoneDeniedStep } from "./MicrophoneDeniedStep";
 import { RecordingStep } from "./RecordingStep";
@@ -9,6 +10,8 @@ type RecordScreenProps = { draftId?: string };
 
 export function RecordScreen({ draftId }: RecordScreenProps): ReactElement {
   const { microphone, recordAction, activeRecording, stopRecording, draft, leaveGuard } = useRecordFlow(draftId);
+  // Outlives the setup step, which returns after a recording that is too short.
+  const [sportId, setSportId] = useState(useAccount().user.primarySport);
 
   if (draft) {
     return <WellbeingStep draft={draft} leaveGuard={leaveGuard} />;
@@ -19,5 +22,7 @@ export function RecordScreen({ draftId }: RecordScreenProps): ReactElement {
   if (microphone.state === "denied" || microphone.state === "blocked") {
     return <MicrophoneDeniedStep microphone={microphone} />;
   }
-  return <SetupStep error={recordAction.error} onStart={recordAction.run} />;
+  return (
+    <SetupStep sportId={sportId} error={recordAction.error} onSelectSport={setSportId} onStart={recordAction.run} />
+  );
 }

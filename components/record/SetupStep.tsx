@@ -1,31 +1,40 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { EntryType } from "../../api/types";
 import { ENTRY_TYPES } from "../../constants/entryTypes";
 import type { ErrorMessage } from "../../constants/errorMessages";
 import { spacing } from "../../constants/theme";
-import { useAccount } from "../../context/MemberContext";
 import { NavigationHeader } from "../ui/NavigationHeader";
 import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
 import { Text } from "../ui/Text";
+import { useIsCompactHeight } from "../ui/useIsCompactHeight";
 import { EntryTypeCard } from "./EntryTypeCard";
 import { SportChips } from "./SportChips";
 
-type SetupStepProps = { error: ErrorMessage | null; onStart: (type: EntryType, sportId: string) => void };
+type SetupStepProps = {
+  sportId: string | null;
+  error: ErrorMessage | null;
+  onSelectSport: (sportId: string) => void;
+  onStart: (type: EntryType, sportId: string) => void;
+};
 
-export function SetupStep({ error, onStart }: SetupStepProps): ReactElement {
-  const [sportId, setSportId] = useState(useAccount().user.primarySport);
+export function SetupStep({ sportId, error, onSelectSport, onStart }: SetupStepProps): ReactElement {
+  const isCompact = useIsCompactHeight();
 
   return (
     <Screen header={<NavigationHeader exit="close" title="New entry" />}>
-      <Text role="heading" variant="prompt" style={styles.title}>
+      <Text
+        role="heading"
+        variant={isCompact ? "learning" : "prompt"}
+        style={[styles.title, isCompact && styles.compactTitle]}
+      >
         What are you logging?
       </Text>
       {error && <Notice {...error} />}
 
-      <SportChips selectedId={sportId} onSelect={setSportId} />
+      <SportChips selectedId={sportId} onSelect={onSelectSport} />
 
       {sportId !== null && (
         <>
@@ -41,4 +50,5 @@ export function SetupStep({ error, onStart }: SetupStepProps): ReactElement {
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, maxWidth: 280, paddingTop: spacing.xl },
+  compactTitle: { paddingTop: 0 },
 });

@@ -24,7 +24,7 @@ export function LockedSpace({ activeDayCount }: LockedSpaceProps): ReactElement 
           {activeDayCount} of {REQUIRED_ACTIVE_DAYS} active days
         </Text>
         <Text color="textSecondary" align="center">
-          The Space opens at {REQUIRED_ACTIVE_DAYS}, however long that takes. Rest and rehab days count as recovery
+          The Space opens at {REQUIRED_ACTIVE_DAYS}, however long that takes. Rest and rehab days count too, as recovery
           entries.
         </Text>
       </View>

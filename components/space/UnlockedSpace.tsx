@@ -1,18 +1,17 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { spacing } from "../../constants/theme";
+import { StyleSheet, View } from "react-native";
+import { MAX_FIXED_FONT_SCALE, spacing } from "../../constants/theme";
 import { IconBadge } from "../ui/IconBadge";
 import { Text } from "../ui/Text";
+import { useIsCompactHeight } from "../ui/useIsCompactHeight";
 import { EXERCISES } from "./exercises";
 import { Fade } from "./Fade";
 import { MoonIllustration } from "./MoonIllustration";
 import { SpaceCard } from "./SpaceCard";
 
-const COMPACT_HEIGHT = 700;
-
 export function UnlockedSpace(): ReactElement {
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsCompactHeight();
 
   return (
     <Fade style={styles.content}>
@@ -27,7 +26,9 @@ export function UnlockedSpace(): ReactElement {
         >
           <IconBadge icon={icon} tone="space" size={isCompact ? 40 : 52} />
           <View style={styles.text}>
-            <Text variant="learning">{title}</Text>
+            <Text variant="learning" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+              {title}
+            </Text>
             <Text variant={isCompact ? "caption" : "secondary"} color="textSecondary">
               {description}
             </Text>

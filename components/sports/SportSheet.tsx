@@ -46,7 +46,11 @@ export function SportSheet({ isOpen, selectedIds, onSelect, onClose }: SportShee
           </Text>
         }
         renderItem={({ item: sport }) => (
-          <Touchable onPress={() => selectSport(sport.id)} style={styles.row}>
+          <Touchable
+            accessibilityState={{ selected: selectedIds.includes(sport.id) }}
+            onPress={() => selectSport(sport.id)}
+            style={styles.row}
+          >
             <Text style={styles.name}>{sport.name}</Text>
             {selectedIds.includes(sport.id) && <Icon icon={Check} color="accent" />}
           </Touchable>

@@ -1,4 +1,5 @@
 import { getLocales } from "expo-localization";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactElement } from "react";
 import { DEFAULT_SUPPORT_REGION, SUPPORT_REGIONS, type SupportRegion } from "../../constants/supportContacts";
 import { Chip } from "../ui/Chip";
@@ -45,6 +46,7 @@ export function SupportContacts({ isEmergencyOnly = false }: SupportContactsProp
           label={`${region.name} · Change region`}
           color="textSecondary"
           align="flex-start"
+          trailingIcon={ChevronDown}
           onPress={() => setIsChoosingRegion(true)}
         />
       )}

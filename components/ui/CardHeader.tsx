@@ -2,13 +2,19 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing, type ColorName } from "../../constants/theme";
 import { SectionLabel } from "./SectionLabel";
+import { Text } from "./Text";
 
-type CardHeaderProps = { title: string; color?: ColorName; accessory: ReactNode };
+type CardHeaderProps = { title: string; color?: ColorName; note?: string; accessory?: ReactNode };
 
-export function CardHeader({ title, color, accessory }: CardHeaderProps): ReactElement {
+export function CardHeader({ title, color, note, accessory }: CardHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <SectionLabel color={color}>{title}</SectionLabel>
+      {note !== undefined && (
+        <Text variant="caption" color="textTertiary">
+          {note}
+        </Text>
+      )}
       {accessory}
     </View>
   );
@@ -20,6 +26,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
 });

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
     maxWidth: "100%",
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     backgroundColor: colors.raised,
     borderColor: colors.raised,
     borderRadius: radii.round,

@@ -3,14 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { Logo } from "./Logo";
 import { Text } from "./Text";
+import { useIsCompactHeight } from "./useIsCompactHeight";
 
 type EmptyStateProps = { title: string; message: string; illustration?: ReactNode; action?: ReactNode };
 
 export function EmptyState({ title, message, illustration = <Logo />, action }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactHeight();
+
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       {illustration}
-      <Text role="heading" variant="prompt" align="center" style={styles.title}>
+      <Text role="heading" variant={isCompact ? "learning" : "prompt"} align="center" style={styles.title}>
         {title}
       </Text>
       <Text color="textSecondary" align="center" style={styles.message}>
@@ -29,6 +32,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  compactContainer: { gap: spacing.sm, paddingVertical: spacing.sm },
   title: { maxWidth: 280, marginTop: spacing.md },
   message: { maxWidth: 280 },
 });

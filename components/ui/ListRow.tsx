@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -13,14 +13,14 @@ export function ListRow({ icon, label, onPress, value, isDestructive = false }: 
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <Icon icon={icon} color={isDestructive ? "danger" : "textSecondary"} />
-      <Text color={isDestructive ? "danger" : "textPrimary"} style={styles.label}>
-        {label}
-      </Text>
-      {value !== undefined && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <View style={styles.text}>
+        <Text color={isDestructive ? "danger" : "textPrimary"}>{label}</Text>
+        {value !== undefined && (
+          <Text variant="secondary" color="textSecondary">
+            {value}
+          </Text>
+        )}
+      </View>
       <Icon icon={ChevronRight} color="textTertiary" size={18} />
     </Touchable>
   );
@@ -28,6 +28,13 @@ export function ListRow({ icon, label, onPress, value, isDestructive = false }: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: sizes.control },
-  label: { flex: 1 },
-  value: { maxWidth: "40%" },
+  text: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

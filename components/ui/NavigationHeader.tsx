@@ -3,7 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { sizes, spacing } from "../../constants/theme";
+import { MAX_FIXED_FONT_SCALE, sizes, spacing } from "../../constants/theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -36,7 +36,13 @@ export function NavigationHeader({
       <View style={styles.side}>{exit !== "none" && <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit} />}</View>
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant="heading" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

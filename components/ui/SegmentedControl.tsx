@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radii, spacing, tones } from "../../constants/theme";
+import { colors, MAX_FIXED_FONT_SCALE, radii, spacing, tones } from "../../constants/theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -27,7 +27,11 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable key={option.value} role="radio" aria-checked={isSelected} onPress={() => onChange(option.value)}>
             <View style={[styles.segment, isSelected && tones.accent.surface]}>
-              <Text variant="secondaryStrong" color={isSelected ? "accent" : "textSecondary"}>
+              <Text
+                variant="secondaryStrong"
+                color={isSelected ? "accent" : "textSecondary"}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>

@@ -2,7 +2,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, spacing } from "../../constants/theme";
+import { colors, MAX_FIXED_FONT_SCALE, radii, spacing } from "../../constants/theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -36,7 +36,7 @@ export function Sheet({ title, isOpen, onClose, children, isScrollable = true }:
           style={[styles.panel, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="learning" style={styles.fill}>
+            <Text role="heading" variant="learning" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.fill}>
               {title}
             </Text>
             <IconButton icon={X} label="Dismiss" color="textSecondary" onPress={onClose} />

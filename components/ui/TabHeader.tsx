@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../constants/theme";
+import { MAX_FIXED_FONT_SCALE, spacing } from "../../constants/theme";
 import { Text } from "./Text";
 
 type TabHeaderProps = { overline: string; title: string; action?: ReactNode };
@@ -9,10 +9,10 @@ export function TabHeader({ overline, title, action }: TabHeaderProps): ReactEle
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="label" color="textTertiary">
+        <Text variant="label" color="textTertiary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {overline}
         </Text>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {title}
         </Text>
       </View>

@@ -28,7 +28,7 @@ export function TextButton({
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={[styles.button, { alignSelf: align }]}>
       {leadingIcon && <Icon icon={leadingIcon} color={color} size={15} />}
-      <Text variant="secondaryStrong" color={color} style={styles.label}>
+      <Text variant="secondaryStrong" color={color} align={align === "center" ? "center" : "auto"} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={15} />}
@@ -38,5 +38,5 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   button: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.xs, maxWidth: "100%" },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

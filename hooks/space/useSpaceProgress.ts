@@ -7,8 +7,9 @@ export function useSpaceProgress(): SpaceProgress {
   const { progress } = useAccount();
   const isUnlocked = useJournalState(({ metadata }) => progress.spaceUnlocked || metadata.isSpaceUnlocked);
   const isLoading = useJournalState(({ status }) => status === "loading");
+  const hasNeverSynced = useJournalState(({ metadata }) => metadata.revision === 0);
   // Counted only while locked, when the journal is still short.
-  const activeDayCount = useJournalState(({ entries }) => (isUnlocked ? 0 : countActiveDays(entries)));
+  const localDayCount = useJournalState(({ entries }) => (isUnlocked ? 0 : countActiveDays(entries)));
 
   if (isUnlocked) {
     return { status: "unlocked" };
@@ -16,5 +17,7 @@ export function useSpaceProgress(): SpaceProgress {
   if (isLoading) {
     return { status: "loading" };
   }
+
+  const activeDayCount = hasNeverSynced ? Math.max(progress.activeDayCount, localDayCount) : localDayCount;
   return { status: "locked", activeDayCount: Math.min(activeDayCount, REQUIRED_ACTIVE_DAYS) };
 }

@@ -80,6 +80,17 @@ describe("recording", () => {
     expect(phone.audioFileStore.files.size).toBe(0);
   });
 
+  it("keeps the chosen sport after a recording that is too short", async () => {
+    await launchApp(await createSignedInPhone(), "/record");
+    await pressControl("Running", "radio");
+
+    await pressControl(/Practice, drills/);
+    await advanceTime(1_000);
+    await pressControl("Stop recording");
+
+    expect(screen.getByRole("radio", { name: "Running" })).toBeChecked();
+  });
+
   it("reports an empty file from the recorder and adds nothing to the journal", async () => {
     const phone = await createSignedInPhone();
     phone.audioRecorder.output = new Uint8Array();

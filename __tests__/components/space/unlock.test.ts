@@ -1,8 +1,8 @@
 import { describe, expect, it } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
-import { launchApp, pressControl } from "../../support/app";
+import { launchApp, pressControl, pressTab } from "../../support/app";
 import { createPhoneWithEntries, deleteOpenEntry, listDailyEntries } from "../../support/insights";
-import { setAirplaneMode } from "../../support/phone";
+import { createPhone, createSignedInPhone, setAirplaneMode } from "../../support/phone";
 import { recordEntry } from "../../support/recording";
 
 async function launchWithActiveDays(dayCount, initialUrl = "/") {
@@ -29,9 +29,20 @@ describe("the locked Space", () => {
 
     await recordEntryAndReturn();
     await recordEntryAndReturn();
-    await pressControl("Space", "tab");
+    await pressTab("Space");
 
     expect(screen.getByRole("heading", { name: "29 of 30 active days" })).toBeOnTheScreen();
+  });
+
+  it("shows the server's count on a phone that has not restored the journal", async () => {
+    const { fakeApi } = createPhone();
+    fakeApi.member.account.progress.activeDayCount = 12;
+    const phone = await createSignedInPhone({ fakeApi });
+    setAirplaneMode(phone, true);
+
+    await launchApp(phone, "/space");
+
+    expect(screen.getByRole("heading", { name: "12 of 30 active days" })).toBeOnTheScreen();
   });
 
   it.each(["/reflect", "/reset", "/reconnect"])("redirects a deep link to %s", async (url) => {
@@ -48,7 +59,7 @@ describe("unlocking the Space", () => {
     act(() => setAirplaneMode(phone, connection === "offline"));
 
     await recordEntryAndReturn();
-    await pressControl("Space", "tab");
+    await pressTab("Space");
 
     expect(screen.getAllByRole("button", { name: /^(Reflect|Reset|Reconnect)/ })).toHaveLength(3);
   });

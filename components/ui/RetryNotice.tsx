@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { ErrorMessage } from "../../constants/errorMessages";
-import { Button } from "../ui/Button";
-import { Notice } from "../ui/Notice";
+import { Button } from "./Button";
+import { Notice } from "./Notice";
 
 type RetryNoticeProps = { error: ErrorMessage; onRetry: () => void };
 
