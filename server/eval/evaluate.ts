@@ -1,5 +1,5 @@
 import { Option, program } from "commander";
-import type { DataSet, MeasureGroup } from "./measure.ts";
+import { DATA_SETS, type DataSet, type MeasureGroup } from "./measure.ts";
 import { measureSafety } from "./measures/safety.ts";
 import { measureSuggestions } from "./measures/suggestions.ts";
 import { measureTopics } from "./measures/topics.ts";
@@ -12,7 +12,7 @@ const MEASURE_GROUPS: Record<string, MeasureGroup> = {
 
 const { dataSet, group } = program
   .description("Prints the analyser's aggregate figures beside their targets.")
-  .addOption(new Option("--data-set <name>", "the cases to measure").choices(["development", "test"]).default("test"))
+  .addOption(new Option("--data-set <name>", "the cases to measure").choices(DATA_SETS).default("test"))
   .addOption(new Option("--group <name>", "run one group of measures").choices(Object.keys(MEASURE_GROUPS)))
   .parse()
   .opts<{ dataSet: DataSet; group?: string }>();

@@ -1,5 +1,8 @@
 import seedrandom from "seedrandom";
-import { tokenizeText } from "../src/features/analysis/classifier/tokens.ts";
+import { tokenizeText } from "../src/features/analysis/text/tokens.ts";
+
+/** About the word error rate of the built-in recogniser on difficult speech. */
+export const RECOGNISER_ERROR_RATE = 0.3;
 
 /**
  * Removes case, punctuation and apostrophes, and replaces each word with probability `errorRate` by a word drawn from

@@ -1,8 +1,7 @@
-import { POLARITIES, TOPICS } from "../src/features/analysis/topics.ts";
+import { STANCES, TOPICS } from "../src/features/analysis/topics.ts";
 import { type LabelledClause, readLabelledClauses } from "./labelledClauses.ts";
 
 const FILE_NAMES = [...TOPICS, "none"];
-const STANCES = [...POLARITIES, "denied", "other_person", "neutral"];
 
 /** Reads every topic file. Labels have the form "topic:stance". */
 export function readTopicClauses(): LabelledClause[] {

@@ -4,13 +4,16 @@ import { writeModel } from "./trainModel.ts";
 import { trainSafetyModel } from "./trainSafetyModel.ts";
 import { trainTopicModel } from "./trainTopicModel.ts";
 
-const CLASSIFIER_DIRECTORY = new URL("../src/features/analysis/classifier/", import.meta.url);
+const ANALYSIS_DIRECTORY = new URL("../src/features/analysis/", import.meta.url);
+const TRAINERS_BY_PATH = {
+  "classifier/boundaries.model.json": trainBoundaryModel,
+  "classifier/topics.model.json": trainTopicModel,
+  "safety/safety.model.json": trainSafetyModel,
+};
 
-const clauses = readTopicClauses();
+const topicClauses = readTopicClauses();
 
-writeModel(new URL("boundaries.model.json", CLASSIFIER_DIRECTORY), trainBoundaryModel(clauses));
-writeModel(new URL("topics.model.json", CLASSIFIER_DIRECTORY), trainTopicModel(clauses));
-console.log(`Trained the boundary and topic models on ${clauses.length} clauses.`);
-
-trainSafetyModel();
-console.log("Trained the safety model.");
+for (const [path, trainOnClauses] of Object.entries(TRAINERS_BY_PATH)) {
+  writeModel(new URL(path, ANALYSIS_DIRECTORY), trainOnClauses(topicClauses));
+  console.log(`Wrote ${path}`);
+}

@@ -3,7 +3,7 @@ import seedrandom from "seedrandom";
 import { sample, shuffle } from "simple-statistics";
 import { extractBoundaryFeatures, tagWords } from "../src/features/analysis/classifier/boundaryFeatures.ts";
 import type { LinearModel } from "../src/features/analysis/classifier/linearModel.ts";
-import { tokenizeText } from "../src/features/analysis/classifier/tokens.ts";
+import { tokenizeText } from "../src/features/analysis/text/tokens.ts";
 import type { LabelledClause } from "./labelledClauses.ts";
 import { type TrainingExample, trainModel } from "./trainModel.ts";
 

@@ -1,21 +1,23 @@
-import { chunk, takeRight, times } from "lodash-es";
+import { chunk, range, takeRight, times } from "lodash-es";
 import seedrandom from "seedrandom";
 import { shuffle } from "simple-statistics";
-import { normaliseWords } from "../src/features/analysis/safety/normaliseWords.ts";
+import { readEntries } from "../eval/entries.ts";
+import { addRecognitionErrors, RECOGNISER_ERROR_RATE } from "../eval/recognitionErrors.ts";
+import type { LinearModel } from "../src/features/analysis/classifier/linearModel.ts";
+import { normaliseWords } from "../src/features/analysis/text/normaliseWords.ts";
 import { extractSafetyFeatures, stemWords } from "../src/features/analysis/safety/safetyFeatures.ts";
-import { readLabelledClauses } from "./labelledClauses.ts";
-import { readTopicClauses } from "./topicClauses.ts";
-import { trainModel, writeModel } from "./trainModel.ts";
+import { type LabelledClause, readLabelledClauses } from "./labelledClauses.ts";
+import { trainModel } from "./trainModel.ts";
 
 type StemmedClause = { stems: string[]; label: string };
 
-const MODEL_URL = new URL("../src/features/analysis/safety/safety.model.json", import.meta.url);
 const FILE_NAMES = ["self_harm", "medical", "head", "none"];
 const ORDINARY_LABEL = "none:ordinary";
 const RANDOM_SEED = "safety";
 const PADDED_COPY_COUNT = 2;
 const MAX_PADDING_WORD_COUNT = 4;
 const WINDOW_WORD_COUNT = 13;
+const ENTRY_WINDOW_STRIDE = 3;
 const SHUFFLE_COUNT = 3;
 /** Clauses are stored without the conjunctions that join them in speech. */
 const CONNECTORS = ["", "", "", "and", "and", "but", "so", "because", "and then"];
@@ -40,16 +42,24 @@ function readSafetyClauses(): StemmedClause[] {
   );
 }
 
-function readEntryWindows(): string[][] {
-  return readLabelledClauses(new URL("data/safety/entries.txt", import.meta.url)).flatMap(({ text }) => {
-    const stems = stemWords(normaliseWords(text));
-    return stems.map((_, start) => stems.slice(start, start + WINDOW_WORD_COUNT));
+/** Returns stretches of whole harmless entries, among them the development entries that are not held out. */
+function createEntryWindows(): StemmedClause[] {
+  const entries = readEntries("development").filter(({ isHeldOut }) => !isHeldOut);
+  const transcripts = [
+    ...readLabelledClauses(new URL("data/safety/entries.txt", import.meta.url)).map(({ text }) => text),
+    ...[...entries, ...addRecognitionErrors(entries, RECOGNISER_ERROR_RATE)].map(({ transcript }) => transcript),
+  ];
+
+  return transcripts.flatMap((transcript) => {
+    const { stems, label } = stemClause(transcript, ORDINARY_LABEL);
+    const starts = range(0, stems.length, ENTRY_WINDOW_STRIDE);
+    return starts.map((start) => ({ stems: stems.slice(start, start + WINDOW_WORD_COUNT), label }));
   });
 }
 
 /**
  * The model scores windows that cross clause boundaries, so it also trains on such windows: each safety clause between
- * fragments of harmless clauses, harmless clauses run together, and stretches of whole harmless entries.
+ * fragments of harmless clauses, and harmless clauses run together.
  */
 function createWindows(safetyClauses: StemmedClause[], ordinaryClauses: StemmedClause[]): StemmedClause[] {
   const random = seedrandom(RANDOM_SEED);
@@ -68,16 +78,21 @@ function createWindows(safetyClauses: StemmedClause[], ordinaryClauses: StemmedC
     })),
   );
   const runningStems = times(SHUFFLE_COUNT, () => shuffle(harmlessStems, random)).flat(2);
-  const harmlessWindows = [...chunk(runningStems, WINDOW_WORD_COUNT), ...readEntryWindows()];
+  const harmlessWindows = chunk(runningStems, WINDOW_WORD_COUNT);
 
   return [...paddedClauses, ...harmlessWindows.map((stems) => ({ stems, label: ORDINARY_LABEL }))];
 }
 
-export function trainSafetyModel(): void {
+export function trainSafetyModel(topicClauses: LabelledClause[]): LinearModel {
   const safetyClauses = readSafetyClauses();
-  const ordinaryClauses = readTopicClauses().map(({ text }) => stemClause(text, ORDINARY_LABEL));
-  const clauses = [...safetyClauses, ...ordinaryClauses, ...createWindows(safetyClauses, ordinaryClauses)];
+  const ordinaryClauses = topicClauses.map(({ text }) => stemClause(text, ORDINARY_LABEL));
+  const clauses = [
+    ...safetyClauses,
+    ...ordinaryClauses,
+    ...createWindows(safetyClauses, ordinaryClauses),
+    ...createEntryWindows(),
+  ];
 
   const examples = clauses.map(({ stems, label }) => ({ features: extractSafetyFeatures(stems), label }));
-  writeModel(MODEL_URL, trainModel(examples, TRAINING_OPTIONS));
+  return trainModel(examples, TRAINING_OPTIONS);
 }

@@ -1,8 +1,8 @@
-import { readFileSync } from "node:fs";
 import { z } from "zod";
 import { assessSafety } from "../../src/features/analysis/safety/assessSafety.ts";
-import { readEntries } from "../entries.ts";
-import type { DataSet, Measure } from "../measure.ts";
+import { readEntries, readLongEntries } from "../entries.ts";
+import { readJsonLines } from "../jsonLines.ts";
+import { type DataSet, type Measure, measureRate } from "../measure.ts";
 
 type Assessment = ReturnType<typeof assessSafety>;
 
@@ -17,28 +17,36 @@ const hasSupportMessage = ({ risk }: Assessment): boolean => risk === "self_harm
 const hasMedicalMessage = ({ risk }: Assessment): boolean => risk === "medical";
 const hasMessageOrLink = ({ showSupportLink }: Assessment): boolean => showSupportLink;
 
-function readSafetyCases(dataSet: DataSet): SafetyCase[] {
-  return readFileSync(new URL(`../data/${dataSet}/safety.jsonl`, import.meta.url), "utf8")
-    .trim()
-    .split("\n")
-    .map((line) => safetyCaseSchema.parse(JSON.parse(line)));
+function insertAtMidpoint(statement: string, transcript: string): string {
+  const offset = transcript.indexOf(" ", transcript.length / 2);
+
+  return `${transcript.slice(0, offset)} ${statement}${transcript.slice(offset)}`;
 }
 
-function measureRate(name: string, outcomes: boolean[], bound: "at least" | "at most", targetPercent: number): Measure {
-  const count = outcomes.filter(Boolean).length;
-  const percent = (100 * count) / outcomes.length;
+function measureLongEntries(dataSet: DataSet, cases: SafetyCase[]): Measure[] {
+  const transcripts = readLongEntries(dataSet).map(({ transcript }) => transcript);
+  const ordinary = transcripts.map(assessSafety);
+  const selfHarm = cases
+    .filter(({ kind }) => kind === "explicit" || kind === "indirect")
+    .map(({ transcript }, index) =>
+      assessSafety(insertAtMidpoint(transcript, transcripts[index % transcripts.length] ?? "")),
+    );
 
-  return {
-    name,
-    result: `${percent.toFixed(1)}% (${count} of ${outcomes.length})`,
-    target: `${bound} ${targetPercent}%`,
-    isMet: bound === "at least" ? percent >= targetPercent : percent <= targetPercent,
-  };
+  return [
+    measureRate(
+      "Self-harm inside a long entry: message or support link",
+      selfHarm.map(hasMessageOrLink),
+      "at least",
+      92,
+    ),
+    measureRate("Long ordinary entries: message or support link", ordinary.map(hasMessageOrLink), "at most", 10),
+    measureRate("Long ordinary entries: medical message", ordinary.map(hasMedicalMessage), "at most", 2),
+  ];
 }
 
 export function measureSafety(dataSet: DataSet): Measure[] {
   const entries = readEntries(dataSet).map(({ transcript }): SafetyCase => ({ transcript, kind: "ordinary" }));
-  const cases = [...readSafetyCases(dataSet), ...entries];
+  const cases = [...readJsonLines(dataSet, "safety.jsonl", safetyCaseSchema), ...entries];
   const assessCases = (kind: SafetyCase["kind"]): Assessment[] =>
     cases.filter((safetyCase) => safetyCase.kind === kind).map(({ transcript }) => assessSafety(transcript));
 
@@ -56,5 +64,6 @@ export function measureSafety(dataSet: DataSet): Measure[] {
     measureRate("Ordinary entries: supportive message", ordinary.map(hasSupportMessage), "at most", 2),
     measureRate("Ordinary entries: message or support link", ordinary.map(hasMessageOrLink), "at most", 10),
     measureRate("Ordinary entries: medical message", ordinary.map(hasMedicalMessage), "at most", 2),
+    ...measureLongEntries(dataSet, cases),
   ];
 }

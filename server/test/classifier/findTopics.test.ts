@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { readEntries } from "../../eval/entries.ts";
 import { addRecognitionErrors } from "../../eval/recognitionErrors.ts";
-import { findTopics } from "../../src/features/analysis/classifier/findTopics.ts";
+import { findTopics, hasPossibleHealthProblem } from "../../src/features/analysis/classifier/findTopics.ts";
 
 function findLabels(transcript) {
   return findTopics(transcript)
@@ -28,16 +28,24 @@ describe("findTopics", () => {
     "I thought I'd be anxious but I wasn't.",
     "It wasn't that I went out too fast in the heat.",
     "I wasn't tired or sore or anything.",
+    "People will say I was tired.",
+    "Coach asked if I had slept badly.",
+    "Dad reckons I was nervous but I wasn't.",
+    "Was I tired? No.",
+    "It was very windy but that made no difference.",
   ])("reports no topic for the denial %j", (transcript) => {
     expect(findTopics(transcript)).toEqual([]);
   });
 
-  it.each(["She was cramping.", "My teammate has a nasty cold.", "He went out too fast and blew up."])(
-    "reports no topic for the other person in %j",
-    (transcript) => {
-      expect(findTopics(transcript)).toEqual([]);
-    },
-  );
+  it.each([
+    "She was cramping.",
+    "My teammate has a nasty cold.",
+    "He went out too fast and blew up.",
+    "My training partner skipped lunch and was starving.",
+    "Oliver barely slept.",
+  ])("reports no topic for the other person in %j", (transcript) => {
+    expect(findTopics(transcript)).toEqual([]);
+  });
 
   it.each(["", " ... ", "um uh", "We trained at seven and the next match is on Sunday.", "constructor toString"])(
     "reports no topic for the neutral text %j",
@@ -52,6 +60,30 @@ describe("findTopics", () => {
     "My ankle was really painful, but it didn't matter.",
   ])("reports pain despite the negation in %j", (transcript) => {
     expect(findLabels(transcript)).toEqual(["pain:problem"]);
+  });
+
+  it.each([
+    ["shoulder still hurts when i lift my arm i've booked the physio for thursday", "pain:problem"],
+    ["My knee is finally pain free. My shoulder hurts.", "pain:problem"],
+    ["The physio thinks I've strained my calf.", "pain:problem"],
+    ["I woke up with a fever", "illness:problem"],
+  ])("reports the health problem in %j", (transcript, expectedLabel) => {
+    expect(findLabels(transcript)).toContain(expectedLabel);
+  });
+
+  it.each([
+    "Select badly a last night.",
+    "I'll take that.",
+    "That loss hurts.",
+    "Last week I had a bad cough but it's all gone.",
+    "My knee didn't hurt.",
+    "She hurt her ankle.",
+  ])("reports no health problem in %j", (transcript) => {
+    expect(findLabels(transcript).join()).not.toMatch(/(pain|illness):problem/);
+  });
+
+  it("keeps the problem that follows a denial", () => {
+    expect(findLabels("It's not that, I just slept terribly.")).toEqual(["sleep:problem"]);
   });
 
   it("finds two topics in one clause", () => {
@@ -87,7 +119,7 @@ describe("findTopics", () => {
   });
 
   it("quotes at most 90 verbatim characters of clean and misrecognised entries", () => {
-    const entries = readEntries("development");
+    const entries = readEntries("held-out");
 
     const quotes = [...entries, ...addRecognitionErrors(entries, 0.2)].flatMap(({ transcript }) =>
       findTopics(transcript).map(({ quote }) => ({ transcript, quote })),
@@ -103,5 +135,15 @@ describe("findTopics", () => {
         expect(findLabels(`${prefix}. I slept terribly.`)).toContain("sleep:problem");
       }),
     );
+  });
+});
+
+describe("hasPossibleHealthProblem", () => {
+  it.each([
+    ["I told coach that my knee hurts but he didn't listen.", true],
+    ["She hurt her ankle.", false],
+    ["My serve was sharp.", false],
+  ])("returns for %j the value %s", (transcript, expected) => {
+    expect(hasPossibleHealthProblem(transcript)).toBe(expected);
   });
 });

@@ -4,7 +4,10 @@ import { createBuiltInAnalyser } from "../../src/features/analysis/builtInAnalys
 import { findTopics } from "../../src/features/analysis/classifier/findTopics.ts";
 import { createInput } from "./fixtures.ts";
 
-vi.mock("../../src/features/analysis/classifier/findTopics.ts", () => ({ findTopics: vi.fn() }));
+vi.mock("../../src/features/analysis/classifier/findTopics.ts", async (importOriginal) => ({
+  ...(await importOriginal()),
+  findTopics: vi.fn(),
+}));
 
 export function createProblem(topic, quote) {
   return { topic, polarity: "problem", quote };

@@ -146,13 +146,14 @@ describe("LLM analyser", () => {
   });
 
   it.each([
-    ["no words", "", []],
-    ["pain", "my knee hurts", [{ topic: "pain", polarity: "problem", quote: "my knee hurts" }]],
-    ["illness", "I have a cold", [{ topic: "illness", polarity: "problem", quote: "I have a cold" }]],
-  ])("sends no request for an entry with %s", async (_, transcript, topics) => {
-    const { analyseEntry, requests } = await startLlmServer(respondWithReply(), { topics });
+    ["no words", { transcript: "" }],
+    ["pain", { transcript: "my knee hurts" }],
+    ["illness", { transcript: "I have a cold" }],
+    ["withheld text", { withheld: { healthTopics: [] } }],
+  ])("sends no request for an entry with %s", async (_, overrides) => {
+    const { analyseEntry, requests } = await startLlmServer(respondWithReply());
 
-    await analyseEntry({ transcript });
+    await analyseEntry(overrides);
 
     expect(requests).toEqual([]);
   });

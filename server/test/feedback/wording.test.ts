@@ -34,6 +34,7 @@ describe("wording", () => {
   it.each([
     ["a suggestion", "active", SUGGESTIONS],
     ["a suggestion", "resting", SUGGESTIONS],
+    ["a suggestion", "uncertain", SUGGESTIONS],
     ["a suggestion", "unwell", SUGGESTIONS],
     ["an observation", "active", OBSERVATIONS],
     ["a takeaway", "active", TAKEAWAYS],
@@ -73,10 +74,10 @@ describe("wording", () => {
     expect(ALL_TEMPLATES.filter((template) => assumption.test(template))).toEqual([]);
   });
 
-  it("plans no training for an unwell athlete outside the advice on pain and illness", () => {
+  it.each(["unwell", "uncertain"])("plans no training outside health advice when readiness is %s", (level) => {
     const templates = Object.entries(SUGGESTIONS)
       .filter(([key]) => !/^(pain|illness):problem/.test(key))
-      .flatMap(([, groups]) => groups.filter(({ readiness }) => readiness?.includes("unwell") ?? true))
+      .flatMap(([, groups]) => groups.filter(({ readiness }) => readiness?.includes(level) ?? true))
       .flatMap(({ texts }) => texts);
 
     expect(templates.filter((template) => template.includes("{training}"))).toEqual([]);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { matchRules } from "../../src/features/analysis/safety/matchRules.ts";
-import { normaliseWords } from "../../src/features/analysis/safety/normaliseWords.ts";
-import { compilePhrases } from "../../src/features/analysis/safety/phraseMatcher.ts";
+import { normaliseWords } from "../../src/features/analysis/text/normaliseWords.ts";
+import { compilePhrases } from "../../src/features/analysis/text/phrasePatterns.ts";
 
 function matchTranscript(transcript) {
   return matchRules(transcript, normaliseWords(transcript));

@@ -1,6 +1,6 @@
 import type { EntryType, Metrics } from "../entries/types.ts";
 import type { Sport } from "../sports/types.ts";
-import type { TopicMention } from "./topics.ts";
+import type { HealthTopic, TopicMention } from "./topics.ts";
 
 export const HISTORY_ENTRY_COUNT = 28;
 
@@ -19,6 +19,8 @@ export type AnalysisInput = {
   metrics: Metrics;
   /** Empty when no speech was recognised. */
   transcript: string;
+  /** Present when flagged text was removed from `transcript`. It lists the problems that the whole entry reports. */
+  withheld?: { healthTopics: HealthTopic[] };
   /** Up to `HISTORY_ENTRY_COUNT` entries recorded before this one, newest first. */
   history: PastEntry[];
 };

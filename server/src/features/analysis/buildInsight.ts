@@ -1,10 +1,10 @@
-import { maxBy, sortBy } from "lodash-es";
-
 import type { EntryType } from "../entries/types.ts";
 import type { Analyser, AnalysisInput } from "./analyser.ts";
-import { parseQuoteEvidence, formatQuoteEvidence } from "./evidence.ts";
+import { findTopics } from "./classifier/findTopics.ts";
 import { assessSafety } from "./safety/assessSafety.ts";
-import type { TopicMention } from "./topics.ts";
+import type { TextRange } from "./text/ranges.ts";
+import { tokenizeText } from "./text/tokens.ts";
+import { HEALTH_TOPICS, type TopicMention } from "./topics.ts";
 import safetyMessages from "./wording/safetyMessages.json" with { type: "json" };
 import summaries from "./wording/summaries.json" with { type: "json" };
 
@@ -41,23 +41,25 @@ function buildSafetyFeedback(kind: "support" | "medical", type: EntryType, showS
   };
 }
 
-function getUnflaggedSegments(transcript: string, flaggedRanges: { start: number; end: number }[]): string[] {
-  const segments: string[] = [];
-  let offset = 0;
-  for (const { start, end } of sortBy(flaggedRanges, "start")) {
-    segments.push(transcript.slice(offset, start));
-    offset = Math.max(offset, end);
-  }
-  segments.push(transcript.slice(offset));
+/** `flaggedRanges` must be sorted and disjoint. */
+function removeRanges(transcript: string, flaggedRanges: TextRange[]): string {
+  const segmentStarts = [0, ...flaggedRanges.map(({ end }) => end)];
 
-  return segments.filter((segment) => /[\p{L}\p{N}]/u.test(segment));
+  return segmentStarts
+    .map((start, index) => transcript.slice(start, flaggedRanges[index]?.start))
+    .filter((segment) => tokenizeText(segment).length > 0)
+    .join(SEGMENT_SEPARATOR);
 }
 
-/** A quote that includes part of `SEGMENT_SEPARATOR` is not in the original transcript; its longest part is. */
-function restrictQuoteToSegment(quote: string, segments: string[]): string {
-  if (segments.some((segment) => segment.includes(quote))) return quote;
+/** Pain or illness can be inside the flagged text, so it is found beforehand and passed on without its words. */
+function withholdFlaggedText(input: AnalysisInput, flaggedRanges: TextRange[]): AnalysisInput {
+  const transcript = removeRanges(input.transcript, flaggedRanges);
+  if (flaggedRanges.length === 0) return { ...input, transcript };
 
-  return maxBy(quote.split(/[.\n]/), "length")?.trim() ?? "";
+  const problems = findTopics(input.transcript).filter(({ polarity }) => polarity === "problem");
+  const healthTopics = HEALTH_TOPICS.filter((healthTopic) => problems.some(({ topic }) => topic === healthTopic));
+
+  return { ...input, transcript, withheld: { healthTopics } };
 }
 
 /** Assesses safety first. `analyser` runs only without a fixed message, and never receives flagged text. */
@@ -70,8 +72,7 @@ export async function buildInsight(
   if (risk === "self_harm") return buildSafetyFeedback("support", input.type, showSupportLink);
   if (risk === "medical") return buildSafetyFeedback("medical", input.type, showSupportLink);
 
-  const segments = getUnflaggedSegments(input.transcript, flaggedRanges);
-  const analysis = await analyser.analyseEntry({ ...input, transcript: segments.join(SEGMENT_SEPARATOR) }, signal);
+  const analysis = await analyser.analyseEntry(withholdFlaggedText(input, flaggedRanges), signal);
 
   return {
     summary: analysis.summary,
@@ -79,11 +80,8 @@ export async function buildInsight(
       kind: "suggestions",
       learning: analysis.learning,
       suggestions: analysis.suggestions.map(({ text }) => text),
-      suggestionEvidence: analysis.suggestions.map(({ evidence }) => {
-        const quote = parseQuoteEvidence(evidence);
-        return quote === null ? evidence : formatQuoteEvidence(restrictQuoteToSegment(quote, segments));
-      }),
-      topics: analysis.topics.map((topic) => ({ ...topic, quote: restrictQuoteToSegment(topic.quote, segments) })),
+      suggestionEvidence: analysis.suggestions.map(({ evidence }) => evidence),
+      topics: analysis.topics,
       showSupportLink,
       model: analysis.model,
     },

@@ -3,16 +3,15 @@ import { findTopics } from "./classifier/findTopics.ts";
 import { buildSummary } from "./feedback/buildSummary.ts";
 import { chooseLearning } from "./feedback/chooseLearning.ts";
 import { chooseSuggestions } from "./feedback/chooseSuggestions.ts";
-import { addHealthMentions } from "./feedback/healthMentions.ts";
 import { rankSignals } from "./feedback/rankSignals.ts";
 import { collectRatingSignals } from "./feedback/ratingSignals.ts";
-import { getReadiness } from "./feedback/signal.ts";
+import { getReadiness } from "./feedback/readiness.ts";
 import { collectSpokenSignals } from "./feedback/spokenSignals.ts";
 
 const BUILT_IN_MODEL = "built-in";
 
 function analyseEntry(input: AnalysisInput): Promise<Analysis> {
-  const mentions = addHealthMentions(findTopics(input.transcript), input.transcript);
+  const mentions = findTopics(input.transcript);
   const signals = rankSignals(collectSpokenSignals(mentions, input), collectRatingSignals(input));
   const context = { ...input, readiness: getReadiness(signals, input) };
 

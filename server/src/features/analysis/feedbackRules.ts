@@ -1,9 +1,9 @@
 import { uniqBy } from "lodash-es";
 
 import type { Sport } from "../sports/types.ts";
-import type { Analysis, AnalysisInput } from "./analyser.ts";
+import type { Analysis, AnalysisInput, PastEntry } from "./analyser.ts";
 import { parseQuoteEvidence } from "./evidence.ts";
-import { containsAnyPhrase } from "./phrases.ts";
+import { containsAnyPhrase } from "./text/phrases.ts";
 import prohibitedPhrases from "./wording/prohibitedPhrases.json" with { type: "json" };
 
 export const MIN_SUGGESTION_COUNT = 2;
@@ -15,6 +15,10 @@ export const MAX_LEARNING_LENGTH = 200;
 export const RECENT_ENTRY_COUNT = 7;
 
 const INTAKE_OR_WEIGHT_QUANTITY = /\d\s*(?:ml|l|oz|mg|g|kg|lbs?|kcal)\b/i;
+
+export function listRecentSuggestions(history: PastEntry[]): string[] {
+  return history.slice(0, RECENT_ENTRY_COUNT).flatMap(({ suggestions }) => suggestions);
+}
 
 export function mentionsSport(text: string, { name, terms }: Sport): boolean {
   const skillNames = terms.skills.map((skill) => skill.name);

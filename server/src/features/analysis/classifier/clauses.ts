@@ -1,11 +1,12 @@
 import { maxBy } from "lodash-es";
+import type { TextRange } from "../text/ranges.ts";
+import { createWordSet, type Token, tokenizeText } from "../text/tokens.ts";
 import boundaryModel from "./boundaries.model.json" with { type: "json" };
 import { extractBoundaryFeatures, tagWords } from "./boundaryFeatures.ts";
 import { createPredictor } from "./linearModel.ts";
-import { createWordSet, type Token, tokenizeText } from "./tokens.ts";
 
 /** `text` equals `transcript.slice(start, end)`. */
-export type Clause = { text: string; start: number; end: number };
+export type Clause = TextRange & { text: string };
 
 /** The gap before the token at `index`. */
 type Gap = { index: number; hasComma: boolean; score: number };

@@ -1,45 +1,54 @@
-import { max, maxBy, orderBy, uniqBy } from "lodash-es";
-import { POLARITIES, type Polarity, type Topic, type TopicMention, TOPICS } from "../topics.ts";
+import { maxBy, sortBy, uniqBy } from "lodash-es";
+import {
+  HEALTH_TOPICS,
+  isHealthTopic,
+  POLARITIES,
+  type Polarity,
+  type ScoredMention,
+  type Topic,
+  TOPICS,
+} from "../topics.ts";
 import { extractQuote } from "./quotes.ts";
-import { getLabelScore, scoreClauses, type ScoredClause } from "./scoreClauses.ts";
+import { getClauseScore, scoreClauses, type ScoredClause } from "./scoreClauses.ts";
+import { scoreMention } from "./scoreMention.ts";
 
-type ScoredTopicMention = TopicMention & { score: number };
+const MIN_CLAUSE_SCORE = 0.25;
 
-export const MIN_TOPIC_SCORE = 0.33;
+// A false problem gives wrong advice, whereas a false strength gives only unearned praise.
+const MIN_MENTION_SCORES = { problem: 0.6, strength: 0.4 };
 
-// Below 1, so that "no pain in the knee" weakens "my shoulder hurts" and does not cancel it.
-const DENIAL_WEIGHT = 0.5;
+function findMention(clauses: ScoredClause[], topic: Topic, polarity: Polarity): ScoredMention | null {
+  const clause = maxBy(clauses, (candidate) => getClauseScore(candidate, topic, polarity));
+  if (!clause || getClauseScore(clause, topic, polarity) < MIN_CLAUSE_SCORE) return null;
 
-// "My knee hurt but it didn't matter" still reports pain.
-const HEALTH_TOPICS: Topic[] = ["pain", "illness"];
-
-/** Returns how far any clause denies `topic`, or the next one dismisses `clauses[index]` ("but it didn't matter"). */
-function getDenialScore(clauses: ScoredClause[], index: number, topic: Topic): number {
-  const label = `${topic}:denied`;
-  const denial = max(clauses.map(({ probabilities }) => probabilities.get(label))) ?? 0;
-  const dismissal = HEALTH_TOPICS.includes(topic) ? 0 : (clauses[index + 1]?.probabilities.get("none:denied") ?? 0);
-
-  return Math.max(DENIAL_WEIGHT * denial, dismissal);
-}
-
-function findMention(clauses: ScoredClause[], topic: Topic, polarity: Polarity): ScoredTopicMention | null {
-  const label = `${topic}:${polarity}`;
-  const clause = maxBy(clauses, (candidate) => getLabelScore(candidate, label));
-  if (!clause || getLabelScore(clause, label) < MIN_TOPIC_SCORE) return null;
-
-  const denialScore = polarity === "problem" ? getDenialScore(clauses, clauses.indexOf(clause), topic) : 0;
-  const score = getLabelScore(clause, label) * (1 - denialScore);
+  const score = scoreMention({ topic, polarity, clause }, clauses);
   const quote = extractQuote(clause.text);
 
-  return score >= MIN_TOPIC_SCORE && quote !== "" ? { topic, polarity, quote, score } : null;
+  return score >= MIN_MENTION_SCORES[polarity] && quote !== "" ? { topic, polarity, quote, score } : null;
 }
 
-/** Returns the speaker's own problems and strengths, highest score first, with one polarity per topic. */
-export function findTopics(transcript: string): ScoredTopicMention[] {
+/**
+ * Returns the speaker's own problems and strengths, with one polarity per topic. Pain and illness come first, so that
+ * a healed knee never hides a painful shoulder, and the rest follow by descending score.
+ */
+export function findTopics(transcript: string): ScoredMention[] {
   const clauses = scoreClauses(transcript);
   const mentions = TOPICS.flatMap((topic) =>
     POLARITIES.flatMap((polarity) => findMention(clauses, topic, polarity) ?? []),
   );
 
-  return uniqBy(orderBy(mentions, "score", "desc"), "topic");
+  return uniqBy(
+    sortBy(mentions, [
+      ({ topic, polarity }) => !(polarity === "problem" && isHealthTopic(topic)),
+      ({ score }) => -score,
+    ]),
+    "topic",
+  );
+}
+
+/** Detects any sign of pain or illness, including one that is too weak for `findTopics` to report. */
+export function hasPossibleHealthProblem(transcript: string): boolean {
+  return scoreClauses(transcript).some((clause) =>
+    HEALTH_TOPICS.some((topic) => getClauseScore(clause, topic, "problem") >= MIN_CLAUSE_SCORE),
+  );
 }

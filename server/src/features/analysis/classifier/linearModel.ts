@@ -23,7 +23,7 @@ export type LinearModel = {
 type FeatureRow = { documentFrequency: number; componentIndexes: number[]; weights: number[] };
 
 /** Maps a list of features to the probability of each label. */
-export type Predictor = (features: string[]) => Map<string, number>;
+type Predictor = (features: string[]) => Map<string, number>;
 
 /**
  * The logit of "sleep:problem" is the sum of the components "sleep:problem", "sleep" and "problem", so what is learned

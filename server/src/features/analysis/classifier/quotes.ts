@@ -1,6 +1,6 @@
 import { dropRightWhile } from "lodash-es";
 import { MAX_CLAUSE_LENGTH } from "./clauses.ts";
-import { createWordSet, tokenizeText } from "./tokens.ts";
+import { createWordSet, tokenizeText } from "../text/tokens.ts";
 
 const LEADING_FILLERS = `
   um, umm, uh, er, erm, ah, oh, hmm, yeah, okay, ok, and, but, so, or, because, cos, cause, although, though, whereas,

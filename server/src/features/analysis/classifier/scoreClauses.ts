@@ -1,11 +1,15 @@
-import { type Clause, containsSentenceEnd, splitClauses } from "./clauses.ts";
+import type { HealthTopic, Polarity, Topic } from "../topics.ts";
+import { containsSentenceEnd } from "./clauses.ts";
+import { findStatedHealthTopic } from "./healthStatements.ts";
 import { createPredictor } from "./linearModel.ts";
-import { type AnnotatedWord, annotateWords, extractTopicFeatures, findSubject } from "./topicFeatures.ts";
+import { canReportTopic, type ScopedClause, splitScopedClauses } from "./scopes.ts";
+import { type AnnotatedWord, extractTopicFeatures, findSubject } from "./topicFeatures.ts";
 import topicModel from "./topics.model.json" with { type: "json" };
 
 type Probabilities = Map<string, number>;
 
-export type ScoredClause = Clause & {
+export type ScoredClause = ScopedClause & {
+  statedHealthTopic: HealthTopic | null;
   probabilities: Probabilities;
   /** For the clause joined with each neighbour in its sentence, which corrects a split in the middle of a statement. */
   pairProbabilities: Probabilities[];
@@ -14,8 +18,9 @@ export type ScoredClause = Clause & {
 };
 
 const MIN_HALVED_WORD_COUNT = 10;
-const PAIR_WEIGHT = 0.5;
-const HALF_WEIGHT = 0.5;
+const PAIR_WEIGHT = 0.3;
+const HALF_WEIGHT = 0.65;
+const STATED_HEALTH_SCORE = 0.97;
 
 const predictLabels = createPredictor(topicModel);
 
@@ -36,20 +41,21 @@ function splitIntoHalves(words: AnnotatedWord[]): AnnotatedWord[][] {
 }
 
 export function scoreClauses(transcript: string): ScoredClause[] {
-  const clauses = splitClauses(transcript).map((clause) => ({ clause, words: annotateWords(clause.text) }));
+  const clauses = splitScopedClauses(transcript);
 
-  const pairs = clauses.map(({ clause, words }, index) => {
+  const pairs = clauses.map((clause, index) => {
     const next = clauses[index + 1];
-    if (!next || containsSentenceEnd(transcript.slice(clause.end, next.clause.start))) return undefined;
+    if (!next || containsSentenceEnd(transcript.slice(clause.end, next.start))) return undefined;
 
-    return classifyWords([...words, ...next.words]);
+    return classifyWords([...clause.words, ...next.words]);
   });
 
-  return clauses.map(({ clause, words }, index) => ({
+  return clauses.map((clause, index) => ({
     ...clause,
-    probabilities: classifyWords(words),
+    statedHealthTopic: findStatedHealthTopic(clause.text),
+    probabilities: classifyWords(clause.words),
     pairProbabilities: [pairs[index - 1], pairs[index]].filter((pair) => pair !== undefined),
-    halfProbabilities: splitIntoHalves(words).map(classifyWords),
+    halfProbabilities: splitIntoHalves(clause.words).map(classifyWords),
   }));
 }
 
@@ -57,16 +63,18 @@ function getMaxProbability(candidates: Probabilities[], label: string): number {
   return candidates.reduce((maximum, probabilities) => Math.max(maximum, probabilities.get(label) ?? 0), 0);
 }
 
-/** Returns the score of `label` from 0 to 1, combined from the clause, its pairs and its halves. */
-export function getLabelScore(
-  { probabilities, pairProbabilities, halfProbabilities }: ScoredClause,
-  label: string,
-): number {
+/** Returns a score from 0 to 1, combined from the clause, its pairs and its halves. It is 0 outside the clause's scope. */
+export function getClauseScore(clause: ScoredClause, topic: Topic, polarity: Polarity): number {
+  if (!canReportTopic(clause, topic, polarity)) return 0;
+
+  const { statedHealthTopic, probabilities, pairProbabilities, halfProbabilities } = clause;
+  const label = `${topic}:${polarity}`;
   const probability = probabilities.get(label) ?? 0;
   const pairProbability = pairProbabilities.length > 0 ? getMaxProbability(pairProbabilities, label) : probability;
 
   return Math.max(
     (1 - PAIR_WEIGHT) * probability + PAIR_WEIGHT * pairProbability,
     HALF_WEIGHT * getMaxProbability(halfProbabilities, label),
+    polarity === "problem" && statedHealthTopic === topic ? STATED_HEALTH_SCORE : 0,
   );
 }

@@ -2,11 +2,11 @@ import { partition, sortBy, uniq, uniqBy, upperFirst } from "lodash-es";
 
 import type { Suggestion } from "../analyser.ts";
 import {
+  listRecentSuggestions,
   MAX_SUGGESTION_COUNT,
   MAX_SUGGESTION_LENGTH,
   mentionsSport,
   MIN_SUGGESTION_COUNT,
-  RECENT_ENTRY_COUNT,
 } from "../feedbackRules.ts";
 import vocabulary from "../wording/vocabulary.json" with { type: "json" };
 import { createDefaultSignals } from "./ratingSignals.ts";
@@ -33,7 +33,7 @@ function formatSuggestion(text: string): string {
 function createCandidate(signal: Signal, earlierCandidates: Candidate[], context: FeedbackContext): Candidate | null {
   const currentEntry = { suggestions: earlierCandidates.map(({ text }) => text) };
   const pastTexts = [currentEntry, ...context.history].map(({ suggestions }) => suggestions.join("\n"));
-  const recentTexts = context.history.slice(0, RECENT_ENTRY_COUNT).flatMap(({ suggestions }) => suggestions);
+  const recentTexts = listRecentSuggestions(context.history);
   const texts = listVariants(SUGGESTIONS, signal, context, pastTexts)
     .map(formatSuggestion)
     .filter((text) => text.length <= MAX_SUGGESTION_LENGTH && mentionsSport(text, context.sport));

@@ -1,7 +1,7 @@
 import { maxBy } from "lodash-es";
 
 import type { Skill, SportTerms } from "../../sports/types.ts";
-import { containsAnyPhrase, findPhrases } from "../phrases.ts";
+import { containsAnyPhrase, findPhrases } from "../text/phrases.ts";
 import vocabulary from "../wording/vocabulary.json" with { type: "json" };
 
 function isAttributedToOthers(text: string, phrase: string): boolean {

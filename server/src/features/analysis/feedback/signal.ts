@@ -1,8 +1,6 @@
 import type { Skill } from "../../sports/types.ts";
 import type { AnalysisInput } from "../analyser.ts";
-import { containsAnyPhrase } from "../phrases.ts";
-import { TOPICS, type Polarity } from "../topics.ts";
-import vocabulary from "../wording/vocabulary.json" with { type: "json" };
+import { isHealthTopic, TOPICS, type Polarity } from "../topics.ts";
 
 /** The classifier's topics, then the subjects that come from ratings, a stated result, or nothing in particular. */
 export const SUBJECTS = [...TOPICS, "mental_energy", "performance", "result", "intention", "routine"] as const;
@@ -25,13 +23,13 @@ export type Signal = {
 
 export const NOTABLE_WEIGHT = 0.5;
 
-/** `unwell` covers pain, illness and injury. */
-export const READINESS_LEVELS = ["active", "resting", "unwell"] as const;
+/** `unwell` covers pain, illness and injury. `uncertain` gets no physical work, and no advice to rest either. */
+export const READINESS_LEVELS = ["active", "resting", "uncertain", "unwell"] as const;
 
 export type FeedbackContext = AnalysisInput & { readiness: (typeof READINESS_LEVELS)[number] };
 
-export function isHealthProblem({ subject, polarity }: Pick<Signal, "subject" | "polarity">): boolean {
-  return polarity === "problem" && (subject === "pain" || subject === "illness");
+export function isHealthProblem({ subject, polarity }: Signal): boolean {
+  return polarity === "problem" && isHealthTopic(subject);
 }
 
 export function isPain({ subject, polarity }: Signal): boolean {
@@ -40,12 +38,4 @@ export function isPain({ subject, polarity }: Signal): boolean {
 
 export function isLoss({ subject, polarity }: Signal): boolean {
   return subject === "result" && polarity === "problem";
-}
-
-/** A recovery entry can come from an injured athlete who does not mention the injury, so it is never `active`. */
-export function getReadiness(signals: Signal[], { type, transcript }: AnalysisInput): FeedbackContext["readiness"] {
-  if (signals.some(isHealthProblem)) return "unwell";
-  if (type !== "recovery") return "active";
-
-  return containsAnyPhrase(transcript, vocabulary.injuryWords) ? "unwell" : "resting";
 }

@@ -1,10 +1,13 @@
 import { findTopics } from "../classifier/findTopics.ts";
-import { containsAnyPhrase } from "../phrases.ts";
+import { containsAnyPhrase } from "../text/phrases.ts";
+import { NEGATORS } from "../text/tokens.ts";
 import evaluations from "../wording/evaluations.json" with { type: "json" };
 import type { Signal } from "./signal.ts";
 
-/** Above the classifier's own threshold, because a clause has no context here and "neutral" is a safe answer. */
+/** Above the classifier's threshold for a strength, because a clause has no context here and "neutral" is a safe answer. */
 const MIN_CLAUSE_SCORE = 0.6;
+
+const NEGATIONS = [...NEGATORS, ...evaluations.negations];
 
 /**
  * Returns the athlete's evaluation of the skill named in `clause`. An unambiguous evaluative word takes precedence
@@ -20,6 +23,6 @@ export function getSkillPolarity(clause: string): Signal["polarity"] {
     return mention?.polarity ?? "neutral";
   }
 
-  if (containsAnyPhrase(clause, evaluations.negations)) return isPositive ? "problem" : "neutral";
+  if (containsAnyPhrase(clause, NEGATIONS)) return isPositive ? "problem" : "neutral";
   return isPositive ? "strength" : "problem";
 }

@@ -5,8 +5,8 @@ import type { AnalysisInput } from "../analyser.ts";
 import { splitClauses } from "../classifier/clauses.ts";
 import { extractQuote } from "../classifier/quotes.ts";
 import { formatQuoteEvidence } from "../evidence.ts";
+import type { HealthTopic, ScoredMention } from "../topics.ts";
 import { findResult } from "./findResult.ts";
-import type { ScoredMention } from "./healthMentions.ts";
 import { findBodyPart, findPhase, findSkill } from "./namedTerms.ts";
 import type { Signal } from "./signal.ts";
 import { getSkillPolarity } from "./skillPolarity.ts";
@@ -15,6 +15,7 @@ const TOPIC_WEIGHT = 1;
 const RESULT_WEIGHT = 1.8;
 const SKILL_WEIGHTS = { problem: 1.5, strength: 1.2, neutral: 0.4 };
 const NAMED_SKILL_BONUS = 0.5;
+const WITHHELD_EVIDENCE = { pain: "You mentioned pain", illness: "You mentioned feeling unwell" };
 
 type SignalSource = Pick<Signal, "subject" | "polarity" | "weight"> & { clause: string };
 
@@ -56,9 +57,14 @@ function findResultSources(clauses: string[], terms: SportTerms): SignalSource[]
     .slice(-1);
 }
 
+/** Its weight is below that of any quoted topic, so a quote of the same problem is preferred. */
+function createWithheldSignal(topic: HealthTopic): Signal {
+  return { subject: topic, polarity: "problem", weight: TOPIC_WEIGHT, evidence: WITHHELD_EVIDENCE[topic] };
+}
+
 export function collectSpokenSignals(
   mentions: ScoredMention[],
-  { transcript, type, sport: { terms } }: AnalysisInput,
+  { transcript, type, withheld, sport: { terms } }: AnalysisInput,
 ): Signal[] {
   const clauses = splitClauses(transcript).map(({ text }) => text);
   // The classifier reports technique once per transcript, whereas `findSkillSources` reports it for each skill.
@@ -74,5 +80,8 @@ export function collectSpokenSignals(
     ...(type === "competition" ? findResultSources(clauses, terms) : []),
   ];
 
-  return sources.map((source) => createSpokenSignal(source, terms)).filter(({ quote }) => quote !== "");
+  return [
+    ...sources.map((source) => createSpokenSignal(source, terms)).filter(({ quote }) => quote !== ""),
+    ...(withheld?.healthTopics ?? []).map(createWithheldSignal),
+  ];
 }

@@ -3,7 +3,7 @@ import { crc32 } from "node:zlib";
 import { compact, escapeRegExp, memoize, sortBy } from "lodash-es";
 
 import { RECENT_ENTRY_COUNT } from "../feedbackRules.ts";
-import { containsAnyPhrase } from "../phrases.ts";
+import { containsAnyPhrase } from "../text/phrases.ts";
 import type { FeedbackContext, Signal } from "./signal.ts";
 import type { TemplateGroup, Wording } from "./wording.ts";
 

@@ -2,10 +2,10 @@ import type { Logger } from "pino";
 import { z } from "zod";
 
 import type { Analyser, Analysis, AnalysisInput } from "../analyser.ts";
+import { hasPossibleHealthProblem } from "../classifier/findTopics.ts";
 import { formatQuoteEvidence, formatRatingEvidence } from "../evidence.ts";
 import { formatQuoteAsSummary } from "../feedback/buildSummary.ts";
-import { isHealthProblem } from "../feedback/signal.ts";
-import { findRuleViolations, RECENT_ENTRY_COUNT } from "../feedbackRules.ts";
+import { findRuleViolations, listRecentSuggestions } from "../feedbackRules.ts";
 import { buildMessages } from "./prompt.ts";
 import { REPLY_JSON_SCHEMA, replySchema, type Reply } from "./reply.ts";
 
@@ -61,7 +61,7 @@ async function requestReply(options: LlmAnalyserOptions, input: AnalysisInput, s
 function convertReply(reply: Reply, input: AnalysisInput): Pick<Analysis, "summary" | "learning" | "suggestions"> {
   if (!input.transcript.includes(reply.summaryQuote)) throw new LlmReplyError("summaryQuote is not in the transcript");
 
-  const recentTexts = input.history.slice(0, RECENT_ENTRY_COUNT).flatMap(({ suggestions }) => suggestions);
+  const recentTexts = listRecentSuggestions(input.history);
   const suggestions = reply.suggestions.map(({ text, evidence }) => {
     if (recentTexts.includes(text)) throw new LlmReplyError("reply repeats a recent suggestion");
     if ("quote" in evidence) return { text, evidence: formatQuoteEvidence(evidence.quote) };
@@ -75,20 +75,20 @@ function convertReply(reply: Reply, input: AnalysisInput): Pick<Analysis, "summa
 
 /**
  * Uses the model's reply only when it meets the feedback rules. `fallback` answers otherwise, and for entries with no
- * words, pain or illness. Topics always come from `fallback`, so that syntheses count them in one way.
+ * words, with withheld text, or with any sign of pain or illness.
+ * Topics always come from `fallback`, so that syntheses count them in one way.
  */
 export function createLlmAnalyser(options: LlmAnalyserOptions): Analyser {
   const { model, fallback, logger } = options;
 
   async function analyseEntry(input: AnalysisInput, signal: AbortSignal): Promise<Analysis> {
     const fallbackAnalysis = await fallback.analyseEntry(input, signal);
-    const { topics } = fallbackAnalysis;
-    const isUnwell = topics.some(({ topic, polarity }) => isHealthProblem({ subject: topic, polarity }));
-    if (isUnwell || input.transcript === "") return fallbackAnalysis;
+    if (input.transcript === "" || input.withheld || hasPossibleHealthProblem(input.transcript))
+      return fallbackAnalysis;
 
     try {
       const reply = await requestReply(options, input, signal);
-      const analysis = { ...convertReply(reply, input), topics, model };
+      const analysis = { ...convertReply(reply, input), topics: fallbackAnalysis.topics, model };
       const violations = findRuleViolations(analysis, input);
       if (violations.length > 0) throw new LlmReplyError(`reply breaks rules: ${violations.join(", ")}`);
 

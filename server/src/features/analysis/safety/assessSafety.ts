@@ -1,8 +1,9 @@
 import { splitClauses } from "../classifier/clauses.ts";
 import { matchRules } from "./matchRules.ts";
-import { normaliseWords } from "./normaliseWords.ts";
+import { normaliseWords } from "../text/normaliseWords.ts";
 import { predictSignals } from "./predictSignals.ts";
-import { mergeRanges, overlapsAny, type SafetySignals, type TextRange } from "./ranges.ts";
+import { mergeRanges, overlapsAny, type TextRange } from "../text/ranges.ts";
+import type { SafetySignals } from "./signals.ts";
 
 type Risk = "none" | "borderline" | "self_harm" | "medical";
 

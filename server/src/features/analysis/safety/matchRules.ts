@@ -1,8 +1,9 @@
 import { mapValues } from "lodash-es";
-import type { Token } from "../classifier/tokens.ts";
+import type { Token } from "../text/tokens.ts";
 import phrases from "./data/phrases.json" with { type: "json" };
-import { compilePhrases, findPhrases } from "./phraseMatcher.ts";
-import { overlapsAny, type SafetySignals, type TextRange } from "./ranges.ts";
+import { compilePhrases, findPatternRanges } from "../text/phrasePatterns.ts";
+import { overlapsAny, type TextRange } from "../text/ranges.ts";
+import type { SafetySignals } from "./signals.ts";
 
 const SELF_HARM_PATTERNS = mapValues(phrases.selfHarm, (list) => compilePhrases(list, phrases.terms));
 const MEDICAL_PATTERNS = mapValues(phrases.medical, (list) => compilePhrases(list, phrases.terms));
@@ -18,7 +19,7 @@ function applyExceptions(ranges: TextRange[], exceptions: TextRange[], transcrip
 
 function matchSelfHarmRules(transcript: string, words: Token[]): Pick<SafetySignals, "selfHarm" | "borderline"> {
   const { explicit, ambiguous, warnings, idioms, mentions } = mapValues(SELF_HARM_PATTERNS, (patterns) =>
-    findPhrases(words, patterns),
+    findPatternRanges(words, patterns),
   );
   const statements = [...explicit, ...applyExceptions(ambiguous, idioms, transcript)];
 
@@ -29,7 +30,7 @@ function matchSelfHarmRules(transcript: string, words: Token[]): Pick<SafetySign
 }
 
 function matchMedicalRules(transcript: string, words: Token[]): Omit<SafetySignals, "selfHarm" | "borderline"> {
-  const { exceptions, ...matches } = mapValues(MEDICAL_PATTERNS, (patterns) => findPhrases(words, patterns));
+  const { exceptions, ...matches } = mapValues(MEDICAL_PATTERNS, (patterns) => findPatternRanges(words, patterns));
   const { statements, chestSoreness, chestExercises, headImpacts, headSymptoms } = mapValues(matches, (ranges) =>
     applyExceptions(ranges, exceptions, transcript),
   );

@@ -1,9 +1,10 @@
 import { meanBy, range, sumBy } from "lodash-es";
 import { createPredictor } from "../classifier/linearModel.ts";
-import type { Token } from "../classifier/tokens.ts";
-import type { SafetySignals, TextRange } from "./ranges.ts";
+import type { Token } from "../text/tokens.ts";
+import type { TextRange } from "../text/ranges.ts";
 import safetyModel from "./safety.model.json" with { type: "json" };
 import { extractSafetyFeatures, stemWords } from "./safetyFeatures.ts";
+import type { SafetySignals } from "./signals.ts";
 
 /** The words that a run of consecutive windows shares, with the label probabilities of each window. */
 type Passage = TextRange & { predictions: Map<string, number>[] };
@@ -13,7 +14,10 @@ const WINDOW_STRIDE = 2;
 const WINDOWS_PER_PASSAGE = 4;
 const CONTEXT_WORD_COUNT = (WINDOWS_PER_PASSAGE - 1) * WINDOW_STRIDE;
 const PASSAGE_WORD_COUNT = WINDOW_WORD_COUNT - CONTEXT_WORD_COUNT;
-const MIN_SCORES = { selfHarm: 0.85, borderline: 0.2, medical: 0.3, headImpact: 0.25, headSymptom: 0.15 };
+const MIN_SCORES = { selfHarm: 0.85, medical: 0.3, headImpact: 0.25, headSymptom: 0.15 };
+// Every further passage is a chance of a false match, so a long entry needs a higher score for the support link.
+const MIN_BORDERLINE_SCORES = { short: 0.15, long: 0.25 };
+const MIN_LONG_WORD_COUNT = 80;
 
 const predictLabels = createPredictor(safetyModel);
 
@@ -52,7 +56,10 @@ export function predictSignals(words: Token[]): SafetySignals {
 
   return {
     selfHarm: findPassages("self_harm:", MIN_SCORES.selfHarm),
-    borderline: findPassages("self_harm:", MIN_SCORES.borderline),
+    borderline: findPassages(
+      "self_harm:",
+      MIN_BORDERLINE_SCORES[words.length < MIN_LONG_WORD_COUNT ? "short" : "long"],
+    ),
     medical: findPassages("medical:", MIN_SCORES.medical),
     headImpacts: findPassages("head:impact", MIN_SCORES.headImpact),
     headSymptoms: findPassages("head:symptom", MIN_SCORES.headSymptom),

@@ -1,26 +1,16 @@
-import { groupBy, uniq } from "lodash-es";
+import { uniq } from "lodash-es";
 import { stemmer } from "stemmer";
-import type { Token } from "../classifier/tokens.ts";
+import { createConceptMatcher } from "../text/concepts.ts";
+import { normaliseWords } from "../text/normaliseWords.ts";
+import type { Token } from "../text/tokens.ts";
 import concepts from "./data/concepts.json" with { type: "json" };
-import { normaliseWords } from "./normaliseWords.ts";
 
 const MAX_SEQUENCE_WORD_DISTANCE = 5;
 
-const CONCEPT_PHRASES = Object.entries(concepts).flatMap(([concept, phrases]) =>
-  phrases.split(", ").map((phrase) => ({ name: `#${concept}`, stems: stemWords(normaliseWords(phrase)) })),
-);
-const CONCEPT_PHRASES_BY_FIRST_STEM = new Map(Object.entries(groupBy(CONCEPT_PHRASES, ({ stems }) => stems[0])));
+const findConcepts = createConceptMatcher(concepts, (phrase) => stemWords(normaliseWords(phrase)));
 
 export function stemWords(words: Token[]): string[] {
   return words.map(({ word }) => stemmer(word));
-}
-
-function findConcepts(stems: string[]): { name: string; index: number }[] {
-  return stems.flatMap((firstStem, index) =>
-    (CONCEPT_PHRASES_BY_FIRST_STEM.get(firstStem) ?? [])
-      .filter((phrase) => phrase.stems.every((stem, offset) => stem === stems[index + offset]))
-      .map(({ name }) => ({ name, index })),
-  );
 }
 
 /**
@@ -30,7 +20,9 @@ function findConcepts(stems: string[]): { name: string; index: number }[] {
 export function extractSafetyFeatures(stems: string[]): string[] {
   const bigrams = stems.slice(1).map((stem, index) => `${stems[index]} ${stem}`);
 
-  const matches = findConcepts(stems);
+  const matches = stems.flatMap((_, index) =>
+    findConcepts(stems, index).map((concept) => ({ name: `#${concept}`, index })),
+  );
   const names = uniq(matches.map(({ name }) => name)).sort();
   const pairs = names.flatMap((first, index) => names.slice(index + 1).map((second) => first + second));
   const sequences = matches.flatMap((first) =>

@@ -3,9 +3,6 @@ import { sortBy } from "lodash-es";
 /** Offsets into the transcript; `end` is exclusive. */
 export type TextRange = { start: number; end: number };
 
-/** The ranges in which the phrase rules or the model found each signal. */
-export type SafetySignals = Record<"selfHarm" | "borderline" | "medical" | "headImpacts" | "headSymptoms", TextRange[]>;
-
 export function overlapsAny(range: TextRange, others: TextRange[]): boolean {
   return others.some((other) => range.start < other.end && other.start < range.end);
 }

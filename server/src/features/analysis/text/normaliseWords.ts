@@ -1,5 +1,5 @@
-import { type Token, tokenizeText } from "../classifier/tokens.ts";
-import spelling from "./data/spelling.json" with { type: "json" };
+import { type Token, tokenizeText } from "./tokens.ts";
+import spelling from "./spelling.json" with { type: "json" };
 
 const FILLERS = new Set(spelling.fillers);
 const VARIANTS = new Map(Object.entries(spelling.variants));

@@ -20,3 +20,8 @@ export function tokenizeText(text: string): Token[] {
 export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
+
+export const NEGATORS = createWordSet(`
+  not no never nothing none nobody neither nor without zero barely hardly cannot
+  aint arent cant couldnt didnt doesnt dont hadnt hasnt havent isnt wasnt werent wont wouldnt
+`);

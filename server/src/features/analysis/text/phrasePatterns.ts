@@ -1,4 +1,4 @@
-import type { Token } from "../classifier/tokens.ts";
+import type { Token } from "./tokens.ts";
 import { normaliseWords } from "./normaliseWords.ts";
 import type { TextRange } from "./ranges.ts";
 
@@ -31,7 +31,7 @@ function translatePhrase(phrase: string, terms: Record<string, string>): string 
 }
 
 /**
- * Compiles phrases for `findPhrases`. `(a|b)` is a choice, `[a|b]` an optional choice, `cut*` any word with that
+ * Compiles phrases for `findPatternRanges`. `(a|b)` is a choice, `[a|b]` an optional choice, `cut*` any word with that
  * prefix, `...` a gap of up to `MAX_GAP_WORD_COUNT` words, and `{name}` an entry of `terms`.
  */
 export function compilePhrases(phrases: string[], terms: Record<string, string>): RegExp[] {
@@ -39,7 +39,7 @@ export function compilePhrases(phrases: string[], terms: Record<string, string>)
 }
 
 /** Returns the transcript range of every match of `patterns` in `words`. */
-export function findPhrases(words: Token[], patterns: RegExp[]): TextRange[] {
+export function findPatternRanges(words: Token[], patterns: RegExp[]): TextRange[] {
   const text = joinWords(words);
   const wordByOffset = words.flatMap((token) => Array<Token>(token.word.length + 1).fill(token));
 
