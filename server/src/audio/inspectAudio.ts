@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+import PQueue from "p-queue";
 import { SAMPLE_RATE_HZ } from "../adapters/transcriber/transcriber.ts";
 import { AudioDecodingError, decodeAudio } from "./decodeAudio.ts";
 import type { AudioFormat } from "./formats.ts";
@@ -5,6 +7,9 @@ import type { AudioFormat } from "./formats.ts";
 const MIN_DURATION_SEC = 2.5;
 const MAX_DURATION_SEC = 62;
 const INSPECTION_TIMEOUT_MS = 10_000;
+
+/** Unbounded, a burst of uploads would start enough ffmpeg processes to slow every other request. */
+const inspectionQueue = new PQueue({ concurrency: Math.ceil(availableParallelism() / 2) });
 
 const REJECTION_MESSAGES = {
   audio_invalid: "That recording is damaged or in a format we can't read.",
@@ -38,7 +43,7 @@ export async function inspectAudio(audio: Buffer, acceptedFormats: readonly Audi
   const format = acceptedFormats.find((candidate) => candidate.matchesContainer(audio));
   if (!format) return createRejection("audio_invalid");
 
-  const durationSec = await measureDurationSec(audio, format.codec);
+  const durationSec = await inspectionQueue.add(() => measureDurationSec(audio, format.codec));
   if (durationSec === 0) return createRejection("audio_invalid");
   if (durationSec < MIN_DURATION_SEC) return createRejection("audio_too_short");
   if (durationSec > MAX_DURATION_SEC) return createRejection("audio_too_long");
