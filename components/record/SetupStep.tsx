@@ -50,5 +50,5 @@ export function SetupStep({ sportId, error, onSelectSport, onStart }: SetupStepP
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, maxWidth: 280, paddingTop: spacing.xl },
-  compactTitle: { paddingTop: 0 },
+  compactTitle: { paddingTop: spacing.md },
 });

@@ -13,7 +13,12 @@ export function EmptyState({ title, message, illustration = <Logo />, action }: 
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       {illustration}
-      <Text role="heading" variant={isCompact ? "learning" : "prompt"} align="center" style={styles.title}>
+      <Text
+        role="heading"
+        variant={isCompact ? "learning" : "prompt"}
+        align="center"
+        style={[styles.title, isCompact && styles.compactTitle]}
+      >
         {title}
       </Text>
       <Text color="textSecondary" align="center" style={styles.message}>
@@ -34,5 +39,6 @@ const styles = StyleSheet.create({
   },
   compactContainer: { gap: spacing.sm, paddingVertical: spacing.sm },
   title: { maxWidth: 280, marginTop: spacing.md },
+  compactTitle: { maxWidth: 220 },
   message: { maxWidth: 280 },
 });

@@ -41,7 +41,7 @@ test("captures entries that are in progress, failed, silent or missing", async (
     { ...unprocessed, status: "uploaded" },
     { status: "transcribed", insight: null, sportId: "artistic-gymnastics" },
     { ...unprocessed, status: "failed", failReason: "transcription_failed" },
-    { transcript: "" },
+    { transcript: "", insight: { suggestionEvidence: Array(4).fill("You rated mental energy 2/5") } },
   ]);
   await chooseTestAccount(page, "Test Swimmer");
   await captureScreen("journal-statuses", page.getByText("Uploaded"));
