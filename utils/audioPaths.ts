@@ -1,3 +1,6 @@
+/** Where expo-audio writes on iOS and on Android. A file stays there if the app is killed while it records. */
+export const RECORDER_DIRECTORIES = ["ExpoAudio", "Audio"];
+
 export function getAudioDirectory(userId: string): string {
   return `recordings/${userId}`;
 }
