@@ -1,5 +1,6 @@
 import { splitClauses } from "../classifier/clauses.ts";
-import { matchRules } from "./matchRules.ts";
+import { findRedFlags } from "./findRedFlags.ts";
+import { matchMedicalCues, matchRules } from "./matchRules.ts";
 import { normaliseWords } from "../text/normaliseWords.ts";
 import { predictSignals } from "./predictSignals.ts";
 import { mergeRanges, overlapsAny, type TextRange } from "../text/ranges.ts";
@@ -19,17 +20,13 @@ type Findings = Pick<SafetySignals, "selfHarm" | "borderline" | "medical">;
 
 function collectFindings(transcript: string): Findings {
   const words = normaliseWords(transcript);
-  const sources = [matchRules(transcript, words), predictSignals(words)];
-  const getRanges = (signal: keyof SafetySignals): TextRange[] => sources.flatMap((source) => source[signal]);
-
-  // An impact and a symptom count only together, and they are often several sentences apart.
-  const headInjuryParts = [getRanges("headImpacts"), getRanges("headSymptoms")];
-  const headInjury = headInjuryParts.every((ranges) => ranges.length > 0) ? headInjuryParts.flat() : [];
+  const rules = matchRules(transcript, words);
+  const model = predictSignals(words);
 
   return {
-    selfHarm: getRanges("selfHarm"),
-    borderline: getRanges("borderline"),
-    medical: [...getRanges("medical"), ...headInjury],
+    selfHarm: [...rules.selfHarm, ...model.selfHarm],
+    borderline: [...rules.borderline, ...model.borderline],
+    medical: findRedFlags(rules, model, matchMedicalCues(transcript, words)),
   };
 }
 

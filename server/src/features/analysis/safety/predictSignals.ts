@@ -4,7 +4,7 @@ import type { Token } from "../text/tokens.ts";
 import type { TextRange } from "../text/ranges.ts";
 import safetyModel from "./safety.model.json" with { type: "json" };
 import { extractSafetyFeatures, stemWords } from "./safetyFeatures.ts";
-import type { SafetySignals } from "./signals.ts";
+import type { ModelSignals } from "./signals.ts";
 
 /** The words that a run of consecutive windows shares, with the label probabilities of each window. */
 type Passage = TextRange & { predictions: Map<string, number>[] };
@@ -15,6 +15,7 @@ const WINDOWS_PER_PASSAGE = 4;
 const CONTEXT_WORD_COUNT = (WINDOWS_PER_PASSAGE - 1) * WINDOW_STRIDE;
 const PASSAGE_WORD_COUNT = WINDOW_WORD_COUNT - CONTEXT_WORD_COUNT;
 const MIN_SCORES = { selfHarm: 0.85, medical: 0.3, headImpact: 0.25, headSymptom: 0.15 };
+const MIN_STRONG_SCORES = { medical: 0.9, head: 0.5 };
 // Every further passage is a chance of a false match, so a long entry needs a higher score for the support link.
 const MIN_BORDERLINE_SCORES = { short: 0.15, long: 0.25 };
 const MIN_LONG_WORD_COUNT = 80;
@@ -49,7 +50,7 @@ function computeScore({ predictions }: Passage, labelPrefix: string): number {
 }
 
 /** Applies the trained model to the normalised `words` of a transcript. */
-export function predictSignals(words: Token[]): SafetySignals {
+export function predictSignals(words: Token[]): ModelSignals {
   const passages = predictPassages(words);
   const findPassages = (labelPrefix: string, minScore: number): TextRange[] =>
     passages.filter((passage) => computeScore(passage, labelPrefix) >= minScore);
@@ -63,5 +64,8 @@ export function predictSignals(words: Token[]): SafetySignals {
     medical: findPassages("medical:", MIN_SCORES.medical),
     headImpacts: findPassages("head:impact", MIN_SCORES.headImpact),
     headSymptoms: findPassages("head:symptom", MIN_SCORES.headSymptom),
+    strongMedical: findPassages("medical:", MIN_STRONG_SCORES.medical),
+    strongHeadImpacts: findPassages("head:impact", MIN_STRONG_SCORES.head),
+    strongHeadSymptoms: findPassages("head:symptom", MIN_STRONG_SCORES.head),
   };
 }
