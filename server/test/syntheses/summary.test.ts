@@ -18,6 +18,12 @@ describe("summary", () => {
     );
   });
 
+  it("does not call a week steady when it has a drop and is well below the previous one", () => {
+    const { summary } = buildWeek([...repeatDays(7, { performance: 8 }), ...repeatDays(6), { performance: 2 }]);
+
+    expect(summary).toMatch(/^An? (up-and-down|mixed|uneven) /);
+  });
+
   it("claims no rebound when the next entry stayed below the mean", () => {
     const { summary } = buildWeek([...repeatDays(5, { performance: 8 }), SHORT_NIGHT_DROP, { performance: 6 }]);
 

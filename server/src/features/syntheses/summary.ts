@@ -13,18 +13,22 @@ const MIN_STRONG_MEAN = 7.5;
 const MAX_TOUGH_MEAN = 4.5;
 const MIN_TOUGH_DROP_SHARE = 0.6;
 const MIN_UNEVEN_DROP_SHARE = 0.25;
+const MIN_UNEVEN_DROP_COUNT = 4;
+const MIN_UNEVEN_DECLINE = 1;
 const MIN_MAIN_SPORT_SHARE = 0.7;
 const MIN_AVERAGED_ENTRY_COUNT = 3;
 const MIN_TREND_CHANGE = 0.3;
 const MAX_REBOUND_DAY_COUNT = 3;
 
-function classifyTone({ entries, drops }: SummaryContext): keyof typeof wording.openings {
+function classifyTone({ entries, previousEntries, drops }: SummaryContext): keyof typeof wording.openings {
   const meanPerformance = mean(listPerformances(entries));
   const dropShare = drops.length / entries.length;
+  const decline = mean(listPerformances(previousEntries)) - meanPerformance;
 
   if (entries.filter(({ type }) => type === "recovery").length > entries.length / 2) return "recovery";
   if (meanPerformance <= MAX_TOUGH_MEAN || dropShare >= MIN_TOUGH_DROP_SHARE) return "tough";
-  if (dropShare >= MIN_UNEVEN_DROP_SHARE) return "uneven";
+  if (dropShare >= MIN_UNEVEN_DROP_SHARE || drops.length >= MIN_UNEVEN_DROP_COUNT) return "uneven";
+  if (drops.length > 0 && decline >= MIN_UNEVEN_DECLINE) return "uneven";
   return meanPerformance >= MIN_STRONG_MEAN ? "strong" : "steady";
 }
 
