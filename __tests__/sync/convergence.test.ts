@@ -1,5 +1,5 @@
 import { expect, it } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { AUDIO } from "../support/entries";
 import { getEntries, getEntry, restartJournal, runTimers, saveEntry, startMemberJournal } from "../support/journal";
 import { setAirplaneMode } from "../support/phone";
