@@ -1,4 +1,4 @@
-export const TENNIS = {
+const TENNIS = {
   id: "tennis",
   name: "Tennis",
   category: "racket",
