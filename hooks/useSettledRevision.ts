@@ -1,4 +1,5 @@
 import { useJournalState, useSyncStatus } from "../context/MemberContext";
+import { isSyncAvailable } from "../stores/syncStatusStore";
 import { isAwaitingAnalysis } from "../utils/entryStatus";
 
 /**
@@ -6,7 +7,7 @@ import { isAwaitingAnalysis } from "../utils/entryStatus";
  * Data that the server derives from entries is requested again whenever this becomes a number or changes.
  */
 export function useSettledRevision(): number | null {
-  const isSynced = useSyncStatus((status) => status.isOnline && status.hasCaughtUp && status.failure === null);
+  const isSynced = useSyncStatus((status) => isSyncAvailable(status) && status.hasCaughtUp);
   const revision = useJournalState(({ entries, metadata }) =>
     entries.some(isAwaitingAnalysis) ? null : metadata.revision,
   );

@@ -14,6 +14,10 @@ export type SyncStatus = {
 
 export type SyncStatusStore = StoreApi<SyncStatus>;
 
+export function isSyncAvailable({ isOnline, failure }: SyncStatus): boolean {
+  return isOnline && failure === null;
+}
+
 export function createSyncStatusStore(): SyncStatusStore {
   return createStore<SyncStatus>(() => ({ isOnline: true, failure: null, hasCaughtUp: false, retries: {} }));
 }

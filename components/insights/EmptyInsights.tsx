@@ -5,7 +5,8 @@ import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
 import type { SynthesisPeriod } from "../../api/types";
 import { PERIODS } from "../../constants/insights";
-import { useAccount, useJournal, useJournalState, useSyncStatus } from "../../context/MemberContext";
+import { useJournal, useJournalState } from "../../context/MemberContext";
+import { useRestoreStatus } from "../../hooks/useRestoreStatus";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { IconBadge } from "../ui/IconBadge";
@@ -19,17 +20,14 @@ type EmptyInsightsProps = { period: SynthesisPeriod; entryCount: number };
 /** Says why there is no graph: still loading, not yet restored, or too few entries. */
 export function EmptyInsights({ period, entryCount }: EmptyInsightsProps): ReactElement {
   const { syncEngine } = useJournal();
-  const { progress } = useAccount();
-  const isLoading = useJournalState((state) => state.status === "loading");
   const hasNeverSynced = useJournalState(({ metadata }) => metadata.revision === 0);
-  const isRestoring = useSyncStatus((status) => !status.hasCaughtUp && progress.activeDayCount > 0);
-  const canSync = useSyncStatus((status) => status.isOnline && status.failure === null);
+  const restoreStatus = useRestoreStatus();
 
-  if (isLoading || (isRestoring && canSync)) {
+  if (restoreStatus === "loading") {
     return <Skeleton label="Loading your insights" blockHeights={[320, 220]} />;
   }
 
-  if (isRestoring && hasNeverSynced) {
+  if (restoreStatus === "stalled" && hasNeverSynced) {
     return (
       <EmptyState
         illustration={<IconBadge icon={CloudOff} size={64} />}

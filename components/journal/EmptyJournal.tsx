@@ -1,7 +1,8 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
-import { useAccount, useJournal, useJournalState, useSyncStatus } from "../../context/MemberContext";
+import { useJournal, useJournalState } from "../../context/MemberContext";
+import { useRestoreStatus } from "../../hooks/useRestoreStatus";
 import { EmptyState } from "../ui/EmptyState";
 import { IconBadge } from "../ui/IconBadge";
 import { Skeleton } from "../ui/Skeleton";
@@ -10,12 +11,9 @@ import { TextButton } from "../ui/TextButton";
 /** Says why the list has no rows: no match, still loading, not yet restored, or no entries at all. */
 export function EmptyJournal(): ReactElement | null {
   const { syncEngine } = useJournal();
-  const { progress } = useAccount();
   const hasEntries = useJournalState((state) => state.entries.length > 0);
   const hasDrafts = useJournalState((state) => state.drafts.length > 0);
-  const isLoading = useJournalState((state) => state.status === "loading");
-  const isRestoring = useSyncStatus((status) => !status.hasCaughtUp && progress.activeDayCount > 0);
-  const canSync = useSyncStatus((status) => status.isOnline && status.failure === null);
+  const restoreStatus = useRestoreStatus();
 
   if (hasEntries) {
     return (
@@ -27,11 +25,11 @@ export function EmptyJournal(): ReactElement | null {
     );
   }
 
-  if (isLoading || (isRestoring && canSync)) {
+  if (restoreStatus === "loading") {
     return <Skeleton label="Loading your journal" blockHeights={[94, 94, 94, 94]} />;
   }
 
-  if (isRestoring) {
+  if (restoreStatus === "stalled") {
     return (
       <EmptyState
         illustration={<IconBadge icon={CloudOff} size={64} />}

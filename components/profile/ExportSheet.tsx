@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useJournalState, useSyncStatus } from "../../context/MemberContext";
 import { useServices } from "../../context/ServicesContext";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { isSyncAvailable } from "../../stores/syncStatusStore";
 import { formatCount } from "../../utils/formatCount";
 import { formatTranscriptExport } from "../../utils/transcriptExport";
 import { Button } from "../ui/Button";
@@ -22,7 +23,7 @@ export function ExportSheet({ isOpen, onClose }: ExportSheetProps): ReactElement
   const entries = useJournalState((state) => state.entries);
   const isReadingStorage = useJournalState((state) => state.status === "loading");
   const hasCaughtUp = useSyncStatus((status) => status.hasCaughtUp);
-  const canSync = useSyncStatus((status) => status.isOnline && status.failure === null);
+  const canSync = useSyncStatus(isSyncAvailable);
 
   const isLoading = isReadingStorage || (canSync && !hasCaughtUp);
   const shareLabel =
