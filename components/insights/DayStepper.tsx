@@ -5,9 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { formatPeriodDate } from "../../utils/periods";
 import type { PeriodDay } from "../../utils/periodStatistics";
-import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
 
 type DayStepperProps = {
   loggedDays: PeriodDay[];
@@ -22,14 +21,14 @@ export function DayStepper({ loggedDays, selectedDay, onSelectDay }: DayStepperP
 
   return (
     <View style={styles.stepper}>
-      <Touchable
-        aria-label="Previous logged day"
-        disabled={!previousDay}
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous logged day"
+        color="textSecondary"
+        size={20}
+        isDisabled={!previousDay}
         onPress={() => previousDay && onSelectDay(previousDay)}
-        style={styles.button}
-      >
-        <Icon icon={ChevronLeft} />
-      </Touchable>
+      />
       <Text
         variant={selectedDay ? "secondaryStrong" : "secondary"}
         color={selectedDay ? "textPrimary" : "textTertiary"}
@@ -38,20 +37,19 @@ export function DayStepper({ loggedDays, selectedDay, onSelectDay }: DayStepperP
       >
         {selectedDay ? formatPeriodDate(selectedDay.date, "dddd D MMMM") : "Touch a day for details"}
       </Text>
-      <Touchable
-        aria-label="Next logged day"
-        disabled={!nextDay}
+      <IconButton
+        icon={ChevronRight}
+        label="Next logged day"
+        color="textSecondary"
+        size={20}
+        isDisabled={!nextDay}
         onPress={() => nextDay && onSelectDay(nextDay)}
-        style={styles.button}
-      >
-        <Icon icon={ChevronRight} />
-      </Touchable>
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", alignItems: "center", marginHorizontal: -spacing.md },
-  button: { alignItems: "center", justifyContent: "center" },
   label: { flex: 1 },
 });

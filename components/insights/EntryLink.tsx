@@ -14,7 +14,7 @@ type EntryLinkProps = {
   showsTime: boolean;
 };
 
-/** Renders nothing for an entry that another phone has not finished uploading. */
+/** Renders nothing for an entry that has not reached this phone yet. */
 export function EntryLink({ entryId, showsTime }: EntryLinkProps): ReactElement | null {
   const entry = useJournalState((state) => findEntry(state, entryId));
   if (!entry) {

@@ -5,12 +5,26 @@ import type { ColorName } from "../../constants/theme";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-type IconButtonProps = { icon: LucideIcon; label: string; onPress: () => void; color?: ColorName };
+type IconButtonProps = {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+  size?: number;
+  isDisabled?: boolean;
+};
 
-export function IconButton({ icon, label, onPress, color = "textPrimary" }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = "textPrimary",
+  size = 24,
+  isDisabled,
+}: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
-      <Icon icon={icon} color={color} size={24} />
+    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
+      <Icon icon={icon} color={color} size={size} />
     </Touchable>
   );
 }
