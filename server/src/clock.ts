@@ -15,9 +15,13 @@ export function getLocalDate(instant: Date, timezone: string): string {
   return formatDate(DateTime.fromJSDate(instant, { zone: timezone }));
 }
 
+export function parseDate(localDate: string): DateTime {
+  return DateTime.fromISO(localDate, { zone: "utc", locale: "en" });
+}
+
 /** Adds `dayCount` calendar days, which may be negative, to a YYYY-MM-DD date. */
 export function addDays(localDate: string, dayCount: number): string {
-  return formatDate(DateTime.fromISO(localDate, { zone: "utc" }).plus({ days: dayCount }));
+  return formatDate(parseDate(localDate).plus({ days: dayCount }));
 }
 
 export function addMilliseconds(instant: Date, durationMs: number): Date {

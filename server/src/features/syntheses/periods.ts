@@ -1,5 +1,4 @@
-import { DateTime } from "luxon";
-import { addDays } from "../../clock.ts";
+import { addDays, parseDate } from "../../clock.ts";
 import type { SynthesisPeriod } from "./schemas.ts";
 
 /** `historyDayCount` covers the period and the earlier days that its baselines, comparison and patterns use. */
@@ -7,10 +6,6 @@ export const PERIOD_RULES = {
   week: { dayCount: 7, historyDayCount: 35, minEntryCount: 3 },
   month: { dayCount: 30, historyDayCount: 90, minEntryCount: 8 },
 };
-
-export function parseDate(localDate: string): DateTime {
-  return DateTime.fromISO(localDate, { zone: "utc", locale: "en" });
-}
 
 export function countDaysBetween(earlierDate: string, laterDate: string): number {
   return parseDate(laterDate).diff(parseDate(earlierDate), "days").days;

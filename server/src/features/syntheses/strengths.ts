@@ -1,8 +1,8 @@
 import { compact, maxBy, mean, meanBy, sortBy, uniq } from "lodash-es";
+import { parseDate } from "../../clock.ts";
 import { findSkill } from "../analysis/feedback/namedTerms.ts";
 import { getSport } from "../sports/catalogue.ts";
 import { listPerformances } from "./drops.ts";
-import { parseDate } from "./periods.ts";
 import { findMostFrequent, spellNumber, writeSentence, type SummaryContext } from "./summaryContext.ts";
 import { formatText } from "./text.ts";
 import type { SourceEntry } from "./types.ts";

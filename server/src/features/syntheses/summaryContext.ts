@@ -1,6 +1,6 @@
 import { groupBy, maxBy, upperFirst } from "lodash-es";
+import { parseDate } from "../../clock.ts";
 import type { DetectedDrop } from "./drops.ts";
-import { parseDate } from "./periods.ts";
 import type { SynthesisPeriod } from "./schemas.ts";
 import { formatText, type TextValues } from "./text.ts";
 import type { SourceEntry } from "./types.ts";
