@@ -24,9 +24,9 @@ export async function removeRecordsWithAudio(
 
 /** Deletes the local copies of older recordings that the server holds. */
 export async function evictOldAudio({ audioFileStore, journalStore }: LocalStores): Promise<void> {
-  for (const { id, audioLocalPath, audioRemotePath } of journalStore
-    .getState()
-    .entries.slice(RETAINED_RECORDING_COUNT)) {
+  const olderEntries = journalStore.getState().entries.slice(RETAINED_RECORDING_COUNT);
+
+  for (const { id, audioLocalPath, audioRemotePath } of olderEntries) {
     if (audioLocalPath !== null && audioRemotePath !== null) {
       await audioFileStore.deleteAudio(audioLocalPath);
       await journalStore.updateEntry(id, () => ({ audioLocalPath: null }));
@@ -39,7 +39,7 @@ export async function prepareAudio(
   { userId, api, audioFileStore, journalStore }: JournalDependencies,
   entry: LocalEntry,
 ): Promise<string | null> {
-  const path = entry.audioLocalPath ?? getAudioPath(userId, entry.id);
+  const path = getAudioPath(userId, entry.id);
   const localUri = await audioFileStore.getPlaybackUri(path);
   if (localUri !== null) {
     return localUri;
